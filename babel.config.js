@@ -1,0 +1,10 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, and FormatJS uses class static blocks.
+    '@babel/plugin-transform-export-namespace-from',
+    '@babel/plugin-transform-class-static-block',
+    // The worklets plugin must be last.
+    'react-native-worklets/plugin',
+  ],
+};

@@ -1,0 +1,15 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.js'],
+  // Metro also resolves this package to its source.
+  moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!(@react-native|react-native|@react-navigation|standard-navigation|@gorhom|@shopify|@rnmapbox|@dr.pogodin|@hookform|supercluster|kdbush|uuid))',
+  ],
+  testTimeout: 60_000,
+};

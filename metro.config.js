@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+
+const serverDirectory = path.join(__dirname, 'server', path.sep);
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {
+    // Metro would otherwise watch the Python environment.
+    blockList: [new RegExp(`^${serverDirectory.replace(/\W/g, '\\$&')}`)],
+  },
+});
