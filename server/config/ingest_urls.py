@@ -1,0 +1,10 @@
+from django.urls import include, path
+
+from config.urls import handler400, handler404, handler500
+
+__all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
+
+urlpatterns = [
+    path("", include("milepost.ingest.tracker_urls")),
+    path("", include("milepost.operations.urls")),
+]

@@ -1,0 +1,38 @@
+from typing import Any
+
+from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
+from rest_framework.request import Request
+from rest_framework_simplejwt.authentication import JWTAuthentication
+from rest_framework_simplejwt.exceptions import InvalidToken
+from rest_framework_simplejwt.tokens import Token
+
+from milepost.accounts.models import User
+from milepost.accounts.sign_ins import SIGN_IN_CLAIM, SignInExpired
+from milepost.common.row_security import set_current_user
+
+
+class SignInAuthentication(JWTAuthentication):
+    """Accepts an access token whose sign-in still exists, and sets the row-level user."""
+
+    def get_validated_token(self, raw_token: bytes) -> Token:
+        try:
+            return super().get_validated_token(raw_token)
+        except InvalidToken as error:
+            raise SignInExpired from error
+
+    def get_user(self, validated_token: Token) -> Any:
+        set_current_user(validated_token["user_id"])
+        try:
+            return User.objects.get(sign_ins=validated_token[SIGN_IN_CLAIM])
+        except User.DoesNotExist as error:
+            raise SignInExpired from error
+
+
+class SignInScheme(SimpleJWTScheme):
+    target_class = SignInAuthentication  # type: ignore[assignment]
+
+
+def get_request_user(request: Request) -> User:
+    """Return the user of a view that requires authentication."""
+    assert isinstance(request.user, User)
+    return request.user

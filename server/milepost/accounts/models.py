@@ -1,0 +1,48 @@
+from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
+from django.contrib.auth.models import PermissionsMixin
+from django.db import models
+
+from milepost.common.models import BaseModel
+from milepost.common.units import ConsumptionUnit, DistanceUnit, VolumeUnit
+
+
+def normalize_email(email: str) -> str:
+    return email.strip().lower()
+
+
+class UserManager(BaseUserManager["User"]):
+    def get_by_natural_key(self, username: str | None) -> "User":
+        return self.get(email=normalize_email(username or ""))
+
+    def create_user(self, email: str, password: str, **fields: object) -> "User":
+        user = self.model(email=normalize_email(email), **fields)
+        user.set_password(password)
+        user.save()
+        return user
+
+    def create_superuser(self, email: str, password: str) -> "User":
+        return self.create_user(email, password, is_staff=True, is_superuser=True)
+
+
+class User(BaseModel, AbstractBaseUser, PermissionsMixin):
+    email = models.EmailField(unique=True)
+    display_name = models.CharField(max_length=60, blank=True)
+    is_email_verified = models.BooleanField(default=False)
+    is_staff = models.BooleanField(default=False)
+    # A blank unit means the default that follows from the fleet's distance unit.
+    distance_unit = models.CharField(choices=DistanceUnit, blank=True)
+    volume_unit = models.CharField(choices=VolumeUnit, blank=True)
+    consumption_unit = models.CharField(choices=ConsumptionUnit, blank=True)
+
+    objects = UserManager()
+
+    USERNAME_FIELD = "email"
+
+
+class SignIn(BaseModel):
+    """One signed-in device. Deleting the row invalidates its access and refresh tokens at once."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="sign_ins")
+    # Counts refresh token rotations. A refresh token carries the generation that issued it.
+    generation = models.PositiveIntegerField(default=0)
+    rotated_at = models.DateTimeField(auto_now=True)

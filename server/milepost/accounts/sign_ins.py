@@ -1,0 +1,69 @@
+"""Issues, rotates and revokes the tokens of a sign-in."""
+
+from datetime import timedelta
+from typing import TypedDict
+
+from django.utils import timezone
+from rest_framework.exceptions import AuthenticationFailed
+from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.tokens import RefreshToken
+
+from milepost.accounts.models import SignIn, User
+from milepost.common.row_security import bypass_row_security
+from milepost.realtime.events import publish_access_change
+
+SIGN_IN_CLAIM = "sid"
+GENERATION_CLAIM = "generation"
+# The previous refresh token stays valid this long, so that two concurrent refreshes both succeed.
+ROTATION_GRACE_PERIOD = timedelta(minutes=1)
+
+
+class TokenPair(TypedDict):
+    access: str
+    refresh: str
+
+
+class SignInExpired(AuthenticationFailed):
+    default_code = "sign_in_expired"
+    default_detail = "Your sign-in has expired. Sign in again."
+
+
+def issue_tokens(sign_in: SignIn) -> TokenPair:
+    refresh = RefreshToken.for_user(sign_in.user)
+    refresh[SIGN_IN_CLAIM] = str(sign_in.id)
+    refresh[GENERATION_CLAIM] = sign_in.generation
+    return {"access": str(refresh.access_token), "refresh": str(refresh)}
+
+
+def start_sign_in(user: User) -> TokenPair:
+    with bypass_row_security():
+        return issue_tokens(SignIn.objects.create(user=user))
+
+
+def decode_refresh_token(encoded_token: str) -> RefreshToken:
+    try:
+        return RefreshToken(encoded_token)  # type: ignore[arg-type]
+    except TokenError as error:
+        raise SignInExpired from error
+
+
+def rotate_tokens(encoded_token: str) -> TokenPair:
+    token = decode_refresh_token(encoded_token)
+    with bypass_row_security():
+        sign_in = SignIn.objects.select_for_update().filter(id=token[SIGN_IN_CLAIM]).first()
+        if sign_in is None:
+            raise SignInExpired
+        token_age = sign_in.generation - token[GENERATION_CLAIM]
+        if token_age == 0:
+            sign_in.generation += 1
+            sign_in.save()
+        elif token_age > 1 or timezone.now() - sign_in.rotated_at > ROTATION_GRACE_PERIOD:
+            raise SignInExpired
+        return issue_tokens(sign_in)
+
+
+def end_sign_in(encoded_token: str) -> None:
+    token = decode_refresh_token(encoded_token)
+    with bypass_row_security():
+        SignIn.objects.filter(id=token[SIGN_IN_CLAIM]).delete()
+    publish_access_change(token["user_id"])

@@ -1,0 +1,27 @@
+from django.db import models
+
+from milepost.accounts.models import User
+from milepost.common.models import BaseModel
+from milepost.common.units import DistanceUnit
+
+
+class Role(models.TextChoices):
+    OWNER = "owner"
+    MEMBER = "member"
+
+
+class Fleet(BaseModel):
+    name = models.CharField(max_length=60)
+    time_zone = models.CharField(max_length=64)
+    unit = models.CharField(choices=DistanceUnit)
+
+
+class Membership(BaseModel):
+    """An active member of a fleet. The row-level policies read this table."""
+
+    fleet = models.ForeignKey(Fleet, on_delete=models.CASCADE, related_name="memberships")
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="memberships")
+    role = models.CharField(choices=Role)
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["fleet", "user"], name="unique_membership")]

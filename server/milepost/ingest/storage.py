@@ -1,0 +1,116 @@
+"""Stores many ingest requests in one transaction: their positions and their outbox entries."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+from django.db.models import Q
+from django.utils import timezone
+
+from milepost.common.row_security import bypass_row_security
+from milepost.ingest.models import IngestKey
+from milepost.ingest.validation import Message
+from milepost.tracking.fixes import Fix, RejectionCode, VehicleUpload
+from milepost.tracking.models import OutboxEntry, Position
+from milepost.tracking.outbox import get_shard
+from milepost.vehicles.models import Vehicle
+
+
+class IngestRequest(NamedTuple):
+    key_hash: str
+    messages: list[Message]
+
+
+class Scope(NamedTuple):
+    """A vehicle, or a whole fleet when `vehicle_id` is None."""
+
+    fleet_id: UUID
+    vehicle_id: UUID | None
+
+    def contains(self, vehicle: "Scope") -> bool:
+        return self.fleet_id == vehicle.fleet_id and self.vehicle_id in (None, vehicle.vehicle_id)
+
+
+# The rejection code of each message (None if accepted), or None if the key is unknown.
+IngestOutcome = list[RejectionCode | None] | None
+
+
+class Batch:
+    """Collects the rows of one commit."""
+
+    def __init__(self, requests: Sequence[IngestRequest]) -> None:
+        keys = IngestKey.objects.filter(
+            Q(vehicle__deleted_at=None), key_hash__in={request.key_hash for request in requests}
+        )
+        self.scopes_by_key_hash = {
+            key_hash: Scope(fleet_id, vehicle_id)
+            for key_hash, fleet_id, vehicle_id in keys.values_list(
+                "key_hash", "fleet_id", "vehicle_id"
+            )
+        }
+        vehicles = Vehicle.objects.filter(
+            device_id__in={message.device_id for _, messages in requests for message in messages}
+        )
+        self.vehicles_by_device_id: dict[str | None, Scope] = {
+            device_id: Scope(fleet_id, vehicle_id)
+            for device_id, fleet_id, vehicle_id in vehicles.values_list(
+                "device_id", "fleet_id", "id"
+            )
+        }
+        self.fixes_by_key: dict[tuple[UUID, datetime], Fix] = {}
+        self.uploads_by_fleet: defaultdict[UUID, dict[UUID, VehicleUpload]] = defaultdict(dict)
+
+    def add_request(self, request: IngestRequest) -> IngestOutcome:
+        key_scope = self.scopes_by_key_hash.get(request.key_hash)
+        if key_scope is None:
+            return None
+        return [self.add_message(message, key_scope) for message in request.messages]
+
+    def add_message(self, message: Message, key_scope: Scope) -> RejectionCode | None:
+        vehicle = self.vehicles_by_device_id.get(message.device_id)
+        rejection_code = message.rejection_code
+        if vehicle is None or not key_scope.contains(vehicle):
+            # A vehicle's key still identifies the vehicle whose tracker is misconfigured.
+            vehicle, rejection_code = key_scope, rejection_code or "unknown_device"
+        if vehicle.vehicle_id is None:
+            return rejection_code
+        uploads = self.uploads_by_fleet[vehicle.fleet_id]
+        upload = uploads.setdefault(vehicle.vehicle_id, VehicleUpload(vehicle.vehicle_id))
+        if rejection_code:
+            upload.rejection_code = rejection_code
+        elif message.fix and (vehicle.vehicle_id, message.fix.ts) not in self.fixes_by_key:
+            self.fixes_by_key[vehicle.vehicle_id, message.fix.ts] = message.fix
+            upload.fixes.append(message.fix)
+        return rejection_code
+
+    def save(self) -> None:
+        # Key order prevents a deadlock between two processes that insert the same duplicates.
+        Position.objects.bulk_create(
+            (
+                Position(vehicle_id=vehicle_id, ts=ts, fix=self.fixes_by_key[vehicle_id, ts])
+                for vehicle_id, ts in sorted(self.fixes_by_key)
+            ),
+            ignore_conflicts=True,
+        )
+        now = timezone.now()
+        OutboxEntry.objects.bulk_create(
+            OutboxEntry(
+                shard=get_shard(fleet_id),
+                fleet_id=fleet_id,
+                received_at=now,
+                fix_count=sum(len(upload.fixes) for upload in uploads.values()),
+                uploads=list(uploads.values()),
+            )
+            for fleet_id, uploads in self.uploads_by_fleet.items()
+        )
+
+
+def store_requests(requests: Sequence[IngestRequest]) -> tuple[list[IngestOutcome], set[int]]:
+    """Commit `requests`. Return their outcomes, and the shards that now have work."""
+    with bypass_row_security():
+        batch = Batch(requests)
+        outcomes = [batch.add_request(request) for request in requests]
+        batch.save()
+    return outcomes, {get_shard(fleet_id) for fleet_id in batch.uploads_by_fleet}

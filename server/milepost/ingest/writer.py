@@ -1,0 +1,83 @@
+"""Group commit: one thread per process stores whatever queued during its previous commit."""
+
+import logging
+import queue
+import threading
+import time
+from concurrent.futures import Future
+from contextlib import suppress
+
+from django.db import connection
+
+from milepost.common.errors import ServiceUnavailable
+from milepost.common.row_security import bypass_row_security
+from milepost.ingest.storage import IngestOutcome, IngestRequest, store_requests
+from milepost.tracking.tasks import request_evaluation
+from milepost.tracking.uptime import UPTIME_RECORD_INTERVAL, record_uptime
+
+logger = logging.getLogger(__name__)
+
+MAX_QUEUED_REQUESTS = 1_000
+MAX_MESSAGES_PER_COMMIT = 2_000
+COMMIT_TIMEOUT_SECONDS = 10
+
+QueuedRequest = tuple[IngestRequest, Future[IngestOutcome]]
+
+
+class Writer:
+    def __init__(self) -> None:
+        self.queue: queue.Queue[QueuedRequest] = queue.Queue(MAX_QUEUED_REQUESTS)
+        self.uptime_deadline = 0.0
+
+    def start(self) -> None:
+        threading.Thread(target=self.run, name="ingest-writer", daemon=True).start()
+
+    def submit_request(self, request: IngestRequest) -> IngestOutcome:
+        """Return after the commit. A 503 tells the tracker to resend, which is idempotent."""
+        future: Future[IngestOutcome] = Future()
+        try:
+            self.queue.put_nowait((request, future))
+            return future.result(COMMIT_TIMEOUT_SECONDS)
+        except (queue.Full, TimeoutError) as error:
+            raise ServiceUnavailable from error
+
+    def run(self) -> None:
+        while True:
+            self.commit_requests(self.dequeue_requests())
+
+    def dequeue_requests(self) -> list[QueuedRequest]:
+        queued: list[QueuedRequest] = []
+        with suppress(queue.Empty):
+            queued.append(self.queue.get(timeout=UPTIME_RECORD_INTERVAL.total_seconds()))
+            message_count = len(queued[0][0].messages)
+            while message_count < MAX_MESSAGES_PER_COMMIT:
+                queued.append(self.queue.get_nowait())
+                message_count += len(queued[-1][0].messages)
+        return queued
+
+    def commit_requests(self, queued: list[QueuedRequest]) -> None:
+        try:
+            self.record_uptime_if_due()
+            outcomes, shards = store_requests([request for request, _ in queued])
+        except Exception as error:
+            # Only the type is logged: a database error's text can quote the row.
+            logger.error("An ingest commit failed with %s", type(error).__name__)
+            connection.close()
+            for _, future in queued:
+                future.set_exception(ServiceUnavailable())
+            return
+        for (_, future), outcome in zip(queued, outcomes, strict=True):
+            future.set_result(outcome)
+        try:
+            request_evaluation(shards)
+        except Exception as error:
+            logger.warning("Evaluation is left to beat after %s", type(error).__name__)
+
+    def record_uptime_if_due(self) -> None:
+        if time.monotonic() >= self.uptime_deadline:
+            with bypass_row_security():
+                record_uptime()
+            self.uptime_deadline = time.monotonic() + UPTIME_RECORD_INTERVAL.total_seconds()
+
+
+writer = Writer()

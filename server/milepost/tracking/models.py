@@ -1,0 +1,53 @@
+from django.db import models
+
+from milepost.tracking.fields import (
+    EncryptedFixField,
+    EncryptedSnapshotField,
+    EncryptedUploadsField,
+)
+from milepost.vehicles.models import Vehicle
+
+
+class Position(models.Model):
+    """A stored fix. The table is partitioned by the month of `ts`."""
+
+    pk = models.CompositePrimaryKey("vehicle_id", "ts")
+    # No constraint: it would lock the vehicle's row on each insert. The purge deletes these rows.
+    vehicle = models.ForeignKey(
+        Vehicle, on_delete=models.DO_NOTHING, db_constraint=False, db_index=False, related_name="+"
+    )
+    ts = models.DateTimeField()
+    fix = EncryptedFixField()
+
+
+class OutboxEntry(models.Model):
+    """One fleet's uploads that await evaluation, committed together with their positions."""
+
+    shard = models.PositiveSmallIntegerField()
+    fleet_id = models.UUIDField()
+    received_at = models.DateTimeField()
+    fix_count = models.PositiveIntegerField()
+    uploads = EncryptedUploadsField()
+
+    class Meta:
+        indexes = [models.Index(fields=["shard", "id"], name="outbox_by_shard")]
+
+
+class LiveState(models.Model):
+    """A vehicle's evaluated state. Only the worker that holds the fleet's shard lock writes it."""
+
+    vehicle = models.OneToOneField(
+        Vehicle, on_delete=models.CASCADE, primary_key=True, related_name="live_state"
+    )
+    snapshot = EncryptedSnapshotField(null=True)
+    is_online = models.BooleanField(default=False)
+    last_received_at = models.DateTimeField(null=True)
+    last_rejection_code = models.CharField(blank=True)
+    last_rejection_at = models.DateTimeField(null=True)
+
+
+class UptimePeriod(models.Model):
+    """A period in which some process accepted fixes. Silence outside these is the server's."""
+
+    started_at = models.DateTimeField()
+    ended_at = models.DateTimeField(db_index=True)

@@ -1,0 +1,49 @@
+import pytest
+import time_machine
+
+from milepost.testing.trackers import build_fix, get_past_time, send_fixes
+from milepost.tracking.models import LiveState, UptimePeriod
+from milepost.tracking.offline import mark_offline_vehicles
+
+
+def receive_fix(vehicle, minutes_ago):
+    with time_machine.travel(get_past_time(minutes=minutes_ago)):
+        send_fixes(vehicle, build_fix(vehicle))
+
+
+def create_uptime(start_minutes_ago, end_minutes_ago):
+    UptimePeriod.objects.create(
+        started_at=get_past_time(minutes=start_minutes_ago),
+        ended_at=get_past_time(minutes=end_minutes_ago),
+    )
+
+
+@pytest.mark.parametrize(("silent_minutes", "expected_online"), [(14, True), (16, False)])
+def test_vehicle_is_offline_after_15_minutes(vehicle, silent_minutes, expected_online):
+    create_uptime(60, 0)
+    receive_fix(vehicle, silent_minutes)
+
+    mark_offline_vehicles()
+
+    assert LiveState.objects.get().is_online is expected_online
+
+
+@pytest.mark.parametrize(("silent_minutes", "expected_online"), [(44, True), (46, False)])
+def test_server_outage_is_not_counted(vehicle, silent_minutes, expected_online):
+    create_uptime(60, 35)
+    create_uptime(5, 0)
+    receive_fix(vehicle, silent_minutes)
+
+    mark_offline_vehicles()
+
+    assert LiveState.objects.get().is_online is expected_online
+
+
+def test_next_fix_ends_the_offline_state(vehicle):
+    create_uptime(60, 0)
+    receive_fix(vehicle, 16)
+    mark_offline_vehicles()
+
+    receive_fix(vehicle, 0)
+
+    assert LiveState.objects.get().is_online is True

@@ -1,0 +1,1211 @@
+openapi: 3.1.0
+info:
+  title: Milepost API
+  version: 1.0.0
+paths:
+  /auth/login:
+    post:
+      operationId: authLoginCreate
+      description: A route that takes no access token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CredentialsRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/logout:
+    post:
+      operationId: authLogoutCreate
+      description: A route that takes no access token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/refresh:
+    post:
+      operationId: authRefreshCreate
+      description: A route that takes no access token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/signup:
+    post:
+      operationId: authSignupCreate
+      description: A route that takes no access token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpRequest'
+        required: true
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /fleets:
+    get:
+      operationId: fleetsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - fleets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFleetList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: fleetsCreate
+      tags:
+      - fleets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FleetRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Fleet'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /fleets/{fleetId}/ingest-key:
+    get:
+      operationId: fleetsIngestKeyRetrieve
+      parameters:
+      - in: path
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fleets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestKey'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /fleets/{fleetId}/ingest-key/rotate:
+    post:
+      operationId: fleetsIngestKeyRotateCreate
+      parameters:
+      - in: path
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fleets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestKey'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /health:
+    get:
+      operationId: healthRetrieve
+      description: A route that takes no access token.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /ingest:
+    post:
+      operationId: ingestCreate
+      description: Takes one fix, or an array of up to 1,000, and answers after the
+        commit.
+      parameters:
+      - in: query
+        name: ingestKey
+        schema:
+          type: string
+        description: Or send it as a Bearer token.
+      tags:
+      - ingest
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TrackerFixRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me:
+    get:
+      operationId: meRetrieve
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: mePartialUpdate
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUserRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /ping:
+    get:
+      operationId: pingRetrieve
+      description: A route that takes no access token.
+      tags:
+      - ping
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /vehicles:
+    get:
+      operationId: vehiclesList
+      parameters:
+      - in: query
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VehicleList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: vehiclesCreate
+      tags:
+      - vehicles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewVehicleRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vehicle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /vehicles/{vehicleId}:
+    get:
+      operationId: vehiclesRetrieve
+      parameters:
+      - in: path
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vehicle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: vehiclesPartialUpdate
+      parameters:
+      - in: path
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vehicles
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedVehicleSettingsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vehicle'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: vehiclesDestroy
+      parameters:
+      - in: path
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /vehicles/{vehicleId}/ingest-key:
+    get:
+      operationId: vehiclesIngestKeyRetrieve
+      parameters:
+      - in: path
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestKey'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /vehicles/{vehicleId}/ingest-key/rotate:
+    post:
+      operationId: vehiclesIngestKeyRotateCreate
+      parameters:
+      - in: path
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestKey'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /vehicles/{vehicleId}/positions:
+    get:
+      operationId: vehiclesPositionsRetrieve
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: path
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PositionList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+components:
+  schemas:
+    AllowedScheduleRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        days:
+          type: array
+          items:
+            type: integer
+            maximum: 7
+            minimum: 1
+          maxItems: 7
+          minItems: 1
+        start:
+          type: string
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        end:
+          type: string
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        endsNextDay:
+          type: boolean
+      required:
+      - days
+      - end
+      - start
+    ApiError:
+      title: ApiError
+      type: object
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - message
+    CredentialsRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
+    Fleet:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 60
+        timeZone:
+          type: string
+          maxLength: 64
+        unit:
+          enum:
+          - km
+          - mi
+          type: string
+          description: |-
+            * `km` - Km
+            * `mi` - Mile
+          x-spec-enum-id: cfe912b5d3f1186b
+        role:
+          enum:
+          - owner
+          - member
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `member` - Member
+          x-spec-enum-id: ab0accf6ca6082d0
+          readOnly: true
+        ownerId:
+          type: string
+          format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - id
+      - name
+      - ownerId
+      - role
+      - timeZone
+      - unit
+    FleetRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        unit:
+          enum:
+          - km
+          - mi
+          type: string
+          description: |-
+            * `km` - Km
+            * `mi` - Mile
+          x-spec-enum-id: cfe912b5d3f1186b
+      required:
+      - name
+      - timeZone
+      - unit
+    Health:
+      title: Health
+      type: object
+      properties:
+        evaluationLagSeconds:
+          type: number
+      required:
+      - evaluationLagSeconds
+    IngestKey:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        ingestKey:
+          type: string
+      required:
+      - ingestKey
+    IngestResult:
+      title: IngestResult
+      type: object
+      properties:
+        acceptedCount:
+          type: integer
+        rejections:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rejection'
+      required:
+      - acceptedCount
+      - rejections
+    NewVehicleRequest:
+      type: object
+      properties:
+        fleetId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        plate:
+          type: string
+          minLength: 1
+          maxLength: 15
+        deviceId:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9._:-]{1,64}$
+        speedLimitKmh:
+          type: number
+          format: double
+          maximum: 250
+          minimum: 10
+        allowedSchedule:
+          oneOf:
+          - $ref: '#/components/schemas/AllowedScheduleRequest'
+          - type: 'null'
+        odometerKm:
+          type: number
+          format: double
+          maximum: 10000000
+          minimum: 0
+        fuelType:
+          enum:
+          - petrol
+          - diesel
+          - electric
+          - other
+          type: string
+          description: |-
+            * `petrol` - Petrol
+            * `diesel` - Diesel
+            * `electric` - Electric
+            * `other` - Other
+          x-spec-enum-id: 71b69346228d9a2a
+      required:
+      - deviceId
+      - fleetId
+      - name
+      - plate
+      - speedLimitKmh
+    PaginatedFleetList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Fleet'
+        next:
+          type:
+          - string
+          - 'null'
+    PatchedUserRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          maxLength: 60
+        distanceUnit:
+          enum:
+          - km
+          - mi
+          - ''
+          type: string
+          description: |-
+            * `km` - Km
+            * `mi` - Mile
+          x-spec-enum-id: cfe912b5d3f1186b
+        volumeUnit:
+          enum:
+          - litre
+          - us_gallon
+          - imperial_gallon
+          - ''
+          type: string
+          description: |-
+            * `litre` - Litre
+            * `us_gallon` - Us Gallon
+            * `imperial_gallon` - Imperial Gallon
+          x-spec-enum-id: 2a1bbe1e3401308a
+        consumptionUnit:
+          enum:
+          - l_per_100km
+          - mpg
+          - ''
+          type: string
+          description: |-
+            * `l_per_100km` - Litres Per 100 Km
+            * `mpg` - Mpg
+          x-spec-enum-id: a7a9a9eb063f4931
+    PatchedVehicleSettingsRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        plate:
+          type: string
+          minLength: 1
+          maxLength: 15
+        deviceId:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9._:-]{1,64}$
+        speedLimitKmh:
+          type: number
+          format: double
+          maximum: 250
+          minimum: 10
+        allowedSchedule:
+          oneOf:
+          - $ref: '#/components/schemas/AllowedScheduleRequest'
+          - type: 'null'
+        odometerKm:
+          type: number
+          format: double
+          maximum: 10000000
+          minimum: 0
+        fuelType:
+          enum:
+          - petrol
+          - diesel
+          - electric
+          - other
+          type: string
+          description: |-
+            * `petrol` - Petrol
+            * `diesel` - Diesel
+            * `electric` - Electric
+            * `other` - Other
+          x-spec-enum-id: 71b69346228d9a2a
+    Position:
+      title: Position
+      type: object
+      properties:
+        ts:
+          type: string
+        lat:
+          type: number
+        lon:
+          type: number
+        speedKmh:
+          anyOf:
+          - type: number
+          - type: 'null'
+        heading:
+          anyOf:
+          - type: integer
+          - type: 'null'
+        ignition:
+          anyOf:
+          - type: boolean
+          - type: 'null'
+        odometerKm:
+          anyOf:
+          - type: number
+          - type: 'null'
+      required:
+      - ts
+      - lat
+      - lon
+      - speedKmh
+      - heading
+      - ignition
+      - odometerKm
+    PositionList:
+      title: PositionList
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Position'
+        next:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - next
+    RefreshTokenRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - refresh
+    Rejection:
+      title: Rejection
+      type: object
+      properties:
+        index:
+          type: integer
+        code:
+          enum:
+          - expired_timestamp
+          - future_timestamp
+          - invalid_coordinates
+          - invalid_fix
+          - unknown_device
+      required:
+      - index
+      - code
+    Schedule:
+      title: Schedule
+      description: 'Allowed use, in the fleet''s time zone: ISO weekdays, `start`
+        inclusive, `end` exclusive.'
+      type: object
+      properties:
+        days:
+          type: array
+          items:
+            type: integer
+        start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        endsNextDay:
+          type: boolean
+      required:
+      - days
+      - start
+      - end
+      - endsNextDay
+    SignUpRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
+    TokenPair:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        refresh:
+          type: string
+          maxLength: 1000
+        access:
+          type: string
+      required:
+      - access
+      - refresh
+    TrackerFixRequest:
+      title: TrackerFix
+      description: A fix in Milepost's JSON format. A `ts` without an offset is UTC.
+      type: object
+      properties:
+        deviceId:
+          type: string
+          pattern: ^[A-Za-z0-9._:-]{1,64}$
+        ts:
+          type: string
+        lat:
+          type: number
+        lon:
+          type: number
+        speedKmh:
+          anyOf:
+          - type: number
+            minimum: 0
+            maximum: 10000
+          - type: 'null'
+          default: null
+        heading:
+          anyOf:
+          - type: number
+            minimum: 0
+            maximum: 360
+          - type: 'null'
+          default: null
+        ignition:
+          anyOf:
+          - type: boolean
+          - type: 'null'
+          default: null
+        odometerKm:
+          anyOf:
+          - type: number
+            minimum: 0
+            maximum: 10000000
+          - type: 'null'
+          default: null
+      required:
+      - deviceId
+      - ts
+      - lat
+      - lon
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        displayName:
+          type: string
+          maxLength: 60
+        isEmailVerified:
+          type: boolean
+          readOnly: true
+        distanceUnit:
+          enum:
+          - km
+          - mi
+          - ''
+          type: string
+          description: |-
+            * `km` - Km
+            * `mi` - Mile
+          x-spec-enum-id: cfe912b5d3f1186b
+        volumeUnit:
+          enum:
+          - litre
+          - us_gallon
+          - imperial_gallon
+          - ''
+          type: string
+          description: |-
+            * `litre` - Litre
+            * `us_gallon` - Us Gallon
+            * `imperial_gallon` - Imperial Gallon
+          x-spec-enum-id: 2a1bbe1e3401308a
+        consumptionUnit:
+          enum:
+          - l_per_100km
+          - mpg
+          - ''
+          type: string
+          description: |-
+            * `l_per_100km` - Litres Per 100 Km
+            * `mpg` - Mpg
+          x-spec-enum-id: a7a9a9eb063f4931
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - email
+      - id
+      - isEmailVerified
+    Vehicle:
+      title: Vehicle
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          enum:
+          - idle
+          - moving
+          - offline
+          - parked
+        stateSince:
+          anyOf:
+          - type: string
+          - type: 'null'
+        lastFixAt:
+          anyOf:
+          - type: string
+          - type: 'null'
+        lastReceivedAt:
+          anyOf:
+          - type: string
+          - type: 'null'
+        lastLat:
+          anyOf:
+          - type: number
+          - type: 'null'
+        lastLon:
+          anyOf:
+          - type: number
+          - type: 'null'
+        lastSpeedKmh:
+          anyOf:
+          - type: number
+          - type: 'null'
+        heading:
+          anyOf:
+          - type: integer
+          - type: 'null'
+        ignition:
+          type: boolean
+        address:
+          anyOf:
+          - type: string
+          - type: 'null'
+        odometerKm:
+          type: number
+        todayDistanceKm:
+          type: number
+        lastRejectionCode:
+          anyOf:
+          - enum:
+            - expired_timestamp
+            - future_timestamp
+            - invalid_coordinates
+            - invalid_fix
+            - unknown_device
+          - type: 'null'
+        lastRejectionAt:
+          anyOf:
+          - type: string
+          - type: 'null'
+        fleetId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        plate:
+          type: string
+        deviceId:
+          type: string
+        speedLimitKmh:
+          type: number
+        allowedSchedule:
+          anyOf:
+          - $ref: '#/components/schemas/Schedule'
+          - type: 'null'
+        fuelType:
+          enum:
+          - diesel
+          - electric
+          - other
+          - petrol
+      required:
+      - id
+      - state
+      - stateSince
+      - lastFixAt
+      - lastReceivedAt
+      - lastLat
+      - lastLon
+      - lastSpeedKmh
+      - heading
+      - ignition
+      - address
+      - odometerKm
+      - todayDistanceKm
+      - lastRejectionCode
+      - lastRejectionAt
+      - fleetId
+      - name
+      - plate
+      - deviceId
+      - speedLimitKmh
+      - allowedSchedule
+      - fuelType
+    VehicleList:
+      title: VehicleList
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Vehicle'
+        next:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - next
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
