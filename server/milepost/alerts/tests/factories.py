@@ -1,0 +1,35 @@
+from uuid import uuid4
+
+import factory
+from django.utils import timezone
+from factory.django import DjangoModelFactory
+
+from milepost.alerts.drafts import AlertDetails, AlertDraft, AlertType
+from milepost.alerts.models import Alert
+from milepost.common.geometry import Point
+from milepost.testing.factories import VehicleFactory
+
+
+class AlertFactory(DjangoModelFactory):
+    class Meta:
+        model = Alert
+
+    vehicle = factory.SubFactory(VehicleFactory)
+    fleet = factory.SelfAttribute("vehicle.fleet")
+    type = AlertType.OVERSPEED
+    ts = factory.LazyFunction(timezone.now)
+    position = Point(52.0, 13.0)
+    value = 95.0
+    details = AlertDetails(speed_limit_kmh=80)
+
+
+def build_draft(vehicle, **fields):
+    defaults = {
+        "id": uuid4(),
+        "type": AlertType.OVERSPEED,
+        "ts": timezone.now(),
+        "position": Point(52.0, 13.0),
+        "value": 95.0,
+        "details": AlertDetails(speed_limit_kmh=80),
+    }
+    return AlertDraft(fleet_id=vehicle.fleet_id, vehicle_id=vehicle.id, **(defaults | fields))
