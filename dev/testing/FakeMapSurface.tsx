@@ -1,0 +1,74 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import {
+  MapElementsContext,
+  type CameraTransition,
+  type Coordinate,
+  type MapFeatures,
+  type MapMarkerProps,
+  type MapOverlayProps,
+  type MapSurfaceProps,
+} from '../../src/platform/map';
+
+function FakeMarker({ children }: MapMarkerProps) {
+  return <View>{children}</View>;
+}
+
+function FakeOverlay(_: MapOverlayProps) {
+  return null;
+}
+
+const ELEMENTS = { Marker: FakeMarker, Overlay: FakeOverlay };
+
+/** Renders markers as plain views and completes each camera move at once. */
+export function FakeMapSurface({
+  accessibilityLabel,
+  transition,
+  onCameraChange,
+  children,
+}: MapSurfaceProps) {
+  useEffect(() => {
+    if (transition) {
+      onCameraChange({ center: transition.center, zoom: transition.zoom });
+    }
+  }, [transition, onCameraChange]);
+
+  return (
+    <View testID="map" accessibilityLabel={accessibilityLabel}>
+      <MapElementsContext value={ELEMENTS}>{children}</MapElementsContext>
+    </View>
+  );
+}
+
+export function pressMap(coordinate: Coordinate) {
+  fireEvent(screen.UNSAFE_getByType(FakeMapSurface), 'press', coordinate);
+}
+
+/** Reports the start of a pan; call the result to end it. */
+export function startMapGesture() {
+  const surface = screen.UNSAFE_getByType(FakeMapSurface);
+  fireEvent(surface, 'gestureChange', true);
+  return () => fireEvent(surface, 'gestureChange', false);
+}
+
+export function getMapTransition(): CameraTransition | undefined {
+  return screen.UNSAFE_getByType(FakeMapSurface).props.transition;
+}
+
+export function getMapFeatures(): MapFeatures['features'] {
+  return screen
+    .UNSAFE_queryAllByType(FakeOverlay)
+    .flatMap(overlay => overlay.props.features.features);
+}
+
+/** Returns the props of the marker that contains `accessibilityLabel`. */
+export function getMarkerProps(accessibilityLabel: string): MapMarkerProps {
+  const marker = screen
+    .UNSAFE_getAllByType(FakeMarker)
+    .find(node => node.findAllByProps({ accessibilityLabel }).length > 0);
+  if (!marker) {
+    throw new Error(`No marker has the label "${accessibilityLabel}".`);
+  }
+  return marker.props as MapMarkerProps;
+}

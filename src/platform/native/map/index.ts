@@ -1,0 +1,1 @@
+export { createNativeMapSurface } from './createNativeMapSurface';

@@ -1,0 +1,2 @@
+export { createMapboxBasemap } from './createMapboxBasemap';
+export { createWebMapSurface } from './createWebMapSurface';

@@ -1,0 +1,30 @@
+.map-surface,
+.map-surface > .maplibregl-map {
+  position: absolute;
+  inset: 0;
+  isolation: isolate;
+}
+
+.map-surface .maplibregl-ctrl-bottom-right {
+  right: auto;
+  bottom: var(--attribution-bottom);
+  left: var(--attribution-left);
+}
+
+.map-surface .maplibregl-ctrl.maplibregl-ctrl-attrib {
+  border-radius: 8px;
+  background: rgb(255 255 255 / 80%);
+  color: #4a4a4a;
+  font:
+    12px/16px system-ui,
+    sans-serif;
+}
+
+.map-surface[data-color-scheme='dark'] .maplibregl-ctrl.maplibregl-ctrl-attrib {
+  background: rgb(21 19 20 / 80%);
+  color: #b8b8b8;
+}
+
+.map-surface .maplibregl-ctrl-attrib a {
+  color: inherit;
+}
