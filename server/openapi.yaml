@@ -205,6 +205,152 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /fuel:
+    get:
+      operationId: fuelList
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - fuel
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FuelEntryList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: fuelCreate
+      tags:
+      - fuel
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewFuelEntryRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FuelEntry'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FuelEntry'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /fuel/{entryId}:
+    get:
+      operationId: fuelRetrieve
+      parameters:
+      - in: path
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fuel
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FuelEntry'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: fuelPartialUpdate
+      parameters:
+      - in: path
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fuel
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFuelEntryValuesRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FuelEntry'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: fuelDestroy
+      parameters:
+      - in: path
+        name: entryId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fuel
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /health:
     get:
       operationId: healthRetrieve
@@ -250,6 +396,248 @@ paths:
               schema:
                 $ref: '#/components/schemas/IngestResult'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /maintenance:
+    get:
+      operationId: maintenanceList
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - maintenance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenancePlanList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: maintenanceCreate
+      tags:
+      - maintenance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewPlanRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenancePlan'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenancePlan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /maintenance/{planId}:
+    get:
+      operationId: maintenanceRetrieve
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - maintenance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenancePlan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: maintenancePartialUpdate
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - maintenance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPlanSettingsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenancePlan'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: maintenanceDestroy
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - maintenance
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /maintenance/{planId}/done:
+    post:
+      operationId: maintenanceDoneCreate
+      parameters:
+      - in: path
+        name: planId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - maintenance
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewServiceRecordRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceRecord'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceRecord'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /maintenance/records:
+    get:
+      operationId: maintenanceRecordsRetrieve
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - maintenance
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ServiceRecordList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /maintenance/records/{recordId}:
+    delete:
+      operationId: maintenanceRecordsDestroy
+      parameters:
+      - in: path
+        name: recordId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - maintenance
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -674,6 +1062,68 @@ components:
       - name
       - timeZone
       - unit
+    FuelEntry:
+      title: FuelEntry
+      description: For an electric vehicle, `litres` holds kWh. `distanceKm` is since
+        the last full tank.
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vehicleId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        litres:
+          type: number
+        cost:
+          type: number
+        currency:
+          type: string
+        odometerKm:
+          type: number
+        isFullTank:
+          type: boolean
+        hasMissedFill:
+          type: boolean
+        distanceKm:
+          anyOf:
+          - type: number
+          - type: 'null'
+        litresPer100Km:
+          anyOf:
+          - type: number
+          - type: 'null'
+      required:
+      - id
+      - vehicleId
+      - date
+      - litres
+      - cost
+      - currency
+      - odometerKm
+      - isFullTank
+      - hasMissedFill
+      - distanceKm
+      - litresPer100Km
+    FuelEntryList:
+      title: FuelEntryList
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FuelEntry'
+        next:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - next
     Health:
       title: Health
       type: object
@@ -704,6 +1154,180 @@ components:
       required:
       - acceptedCount
       - rejections
+    MaintenancePlan:
+      title: MaintenancePlan
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vehicleId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        everyKm:
+          anyOf:
+          - type: number
+          - type: 'null'
+        everyDays:
+          anyOf:
+          - type: integer
+          - type: 'null'
+        lastDoneKm:
+          type: number
+        lastDoneAt:
+          type: string
+          format: date
+        dueKm:
+          anyOf:
+          - type: number
+          - type: 'null'
+        dueDate:
+          anyOf:
+          - type: string
+            format: date
+          - type: 'null'
+        status:
+          enum:
+          - due_soon
+          - ok
+          - overdue
+      required:
+      - id
+      - vehicleId
+      - title
+      - everyKm
+      - everyDays
+      - lastDoneKm
+      - lastDoneAt
+      - dueKm
+      - dueDate
+      - status
+    MaintenancePlanList:
+      title: MaintenancePlanList
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/MaintenancePlan'
+        next:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - next
+    NewFuelEntryRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        date:
+          type: string
+          format: date
+        litres:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: 0.001
+          description: kWh for an electric vehicle.
+        cost:
+          type: number
+          format: double
+          maximum: 1000000000
+          minimum: 0
+        currency:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z]{3}$
+        odometerKm:
+          type: number
+          format: double
+          maximum: 10000000
+          minimum: 0
+        isFullTank:
+          type: boolean
+          description: Defaults to true.
+        hasMissedFill:
+          type: boolean
+          description: Defaults to false.
+        id:
+          type: string
+          format: uuid
+          description: A repeated ID is the same entry.
+        vehicleId:
+          type: string
+          format: uuid
+      required:
+      - cost
+      - currency
+      - date
+      - litres
+      - odometerKm
+      - vehicleId
+    NewPlanRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        everyKm:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000000
+          minimum: 1
+        everyDays:
+          type:
+          - integer
+          - 'null'
+          maximum: 3650
+          minimum: 1
+        lastDoneKm:
+          type: number
+          format: double
+          maximum: 10000000
+          minimum: 0
+          description: A new plan defaults to the vehicle's odometer.
+        lastDoneAt:
+          type: string
+          format: date
+          description: A new plan defaults to today.
+        id:
+          type: string
+          format: uuid
+          description: A repeated ID is the same plan.
+        vehicleId:
+          type: string
+          format: uuid
+      required:
+      - title
+      - vehicleId
+    NewServiceRecordRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: A repeated ID is the same record.
+        date:
+          type: string
+          format: date
+          description: Defaults to today.
+        odometerKm:
+          type: number
+          format: double
+          maximum: 10000000
+          minimum: 0
+          description: Defaults to the vehicle's odometer.
     NewVehicleRequest:
       type: object
       properties:
@@ -769,6 +1393,72 @@ components:
           type:
           - string
           - 'null'
+    PatchedFuelEntryValuesRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        date:
+          type: string
+          format: date
+        litres:
+          type: number
+          format: double
+          maximum: 10000
+          minimum: 0.001
+          description: kWh for an electric vehicle.
+        cost:
+          type: number
+          format: double
+          maximum: 1000000000
+          minimum: 0
+        currency:
+          type: string
+          minLength: 1
+          pattern: ^[A-Z]{3}$
+        odometerKm:
+          type: number
+          format: double
+          maximum: 10000000
+          minimum: 0
+        isFullTank:
+          type: boolean
+          description: Defaults to true.
+        hasMissedFill:
+          type: boolean
+          description: Defaults to false.
+    PatchedPlanSettingsRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        everyKm:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 1000000
+          minimum: 1
+        everyDays:
+          type:
+          - integer
+          - 'null'
+          maximum: 3650
+          minimum: 1
+        lastDoneKm:
+          type: number
+          format: double
+          maximum: 10000000
+          minimum: 0
+          description: A new plan defaults to the vehicle's odometer.
+        lastDoneAt:
+          type: string
+          format: date
+          description: A new plan defaults to today.
     PatchedUserRequest:
       type: object
       properties:
@@ -948,6 +1638,48 @@ components:
       - start
       - end
       - endsNextDay
+    ServiceRecord:
+      title: ServiceRecord
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vehicleId:
+          type: string
+          format: uuid
+        planId:
+          type: string
+          format: uuid
+        title:
+          type: string
+        date:
+          type: string
+          format: date
+        odometerKm:
+          type: number
+      required:
+      - id
+      - vehicleId
+      - planId
+      - title
+      - date
+      - odometerKm
+    ServiceRecordList:
+      title: ServiceRecordList
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ServiceRecord'
+        next:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - next
     SignUpRequest:
       type: object
       description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks

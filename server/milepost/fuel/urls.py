@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from milepost.fuel import views
+
+urlpatterns = [
+    path("fuel", views.FuelEntryListView.as_view()),
+    path("fuel/<uuid:entry_id>", views.FuelEntryView.as_view()),
+]

@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from milepost.maintenance import views
+
+urlpatterns = [
+    path("maintenance", views.PlanListView.as_view()),
+    path("maintenance/records", views.ServiceRecordListView.as_view()),
+    path("maintenance/records/<uuid:record_id>", views.ServiceRecordView.as_view()),
+    path("maintenance/<uuid:plan_id>", views.PlanView.as_view()),
+    path("maintenance/<uuid:plan_id>/done", views.PlanDoneView.as_view()),
+]

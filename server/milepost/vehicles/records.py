@@ -1,16 +1,24 @@
 """Base of the per-vehicle records that the app edits offline and may therefore send twice."""
 
+from datetime import date, timedelta
 from typing import ClassVar, Self, TypeVar
 
 from django.db import IntegrityError, models, transaction
 from django.utils import timezone
+from rest_framework.exceptions import ValidationError
 
 from milepost.common.errors import Conflict
 from milepost.common.models import BaseModel
 from milepost.common.row_security import bypass_row_security
+from milepost.fleets.calendar import get_fleet_today
+from milepost.fleets.models import Fleet
 from milepost.vehicles.models import Vehicle
 
 RecordT = TypeVar("RecordT", bound="VehicleRecord")
+
+EARLIEST_DATE = date(1970, 1, 1)
+# The user may be in a time zone ahead of the fleet's.
+FUTURE_DATE_TOLERANCE = timedelta(days=1)
 
 
 class RecordIdInUse(Conflict):
@@ -60,3 +68,10 @@ def insert_record(record: VehicleRecord) -> None:
 def mark_deleted(record: VehicleRecord) -> None:
     record.deleted_at = timezone.now()
     record.save(update_fields=["deleted_at"])
+
+
+def validate_past_date(value: date, fleet: Fleet, field_name: str) -> None:
+    if value > get_fleet_today(fleet) + FUTURE_DATE_TOLERANCE:
+        raise ValidationError({field_name: "The date cannot be in the future."})
+    if value < EARLIEST_DATE:
+        raise ValidationError({field_name: f"Enter a date in {EARLIEST_DATE.year} or later."})
