@@ -834,6 +834,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /vehicles/{vehicleId}/history:
+    get:
+      operationId: vehiclesHistoryRetrieve
+      parameters:
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date-time
+        required: true
+      - in: path
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - vehicles
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/History'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /vehicles/{vehicleId}/ingest-key:
     get:
       operationId: vehiclesIngestKeyRetrieve
@@ -990,6 +1029,30 @@ components:
       required:
       - email
       - password
+    CurrentPause:
+      title: CurrentPause
+      description: The pause that the vehicle has not left yet. It becomes a stop
+        on departure.
+      type: object
+      properties:
+        startTs:
+          type: string
+        state:
+          enum:
+          - idle
+          - parked
+        lat:
+          type: number
+        lon:
+          type: number
+        address:
+          type: string
+      required:
+      - startTs
+      - state
+      - lat
+      - lon
+      - address
     Fleet:
       type: object
       properties:
@@ -1132,6 +1195,60 @@ components:
           type: number
       required:
       - evaluationLagSeconds
+    History:
+      title: History
+      description: Everything that overlaps the range, oldest first.
+      type: object
+      properties:
+        trips:
+          type: array
+          items:
+            $ref: '#/components/schemas/Trip'
+        stops:
+          type: array
+          items:
+            $ref: '#/components/schemas/Stop'
+        gaps:
+          type: array
+          items:
+            $ref: '#/components/schemas/SignalGap'
+        currentPause:
+          anyOf:
+          - $ref: '#/components/schemas/CurrentPause'
+          - type: 'null'
+        totals:
+          $ref: '#/components/schemas/HistoryTotals'
+      required:
+      - trips
+      - stops
+      - gaps
+      - currentPause
+      - totals
+    HistoryTotals:
+      title: HistoryTotals
+      description: 'The activity inside the range, counted as in reports: a trip is
+        cut at the range''s ends.'
+      type: object
+      properties:
+        distanceKm:
+          type: number
+        tripCount:
+          type: integer
+        drivingSeconds:
+          type: integer
+        idleSeconds:
+          type: integer
+        stopCount:
+          type: integer
+        maxSpeedKmh:
+          type: number
+      required:
+      - distanceKm
+      - tripCount
+      - drivingSeconds
+      - idleSeconds
+      - stopCount
+      - maxSpeedKmh
     IngestKey:
       type: object
       description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
@@ -1615,6 +1732,23 @@ components:
       required:
       - index
       - code
+    RoutePoint:
+      title: RoutePoint
+      type: object
+      properties:
+        ts:
+          type: string
+        lat:
+          type: number
+        lon:
+          type: number
+        speedKmh:
+          type: number
+      required:
+      - ts
+      - lat
+      - lon
+      - speedKmh
     Schedule:
       title: Schedule
       description: 'Allowed use, in the fleet''s time zone: ISO weekdays, `start`
@@ -1697,6 +1831,67 @@ components:
       required:
       - email
       - password
+    SignalGap:
+      title: SignalGap
+      description: A silence during which the vehicle moved.
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        startTs:
+          type: string
+        endTs:
+          type: string
+        startLat:
+          type: number
+        startLon:
+          type: number
+        endLat:
+          type: number
+        endLon:
+          type: number
+      required:
+      - id
+      - startTs
+      - endTs
+      - startLat
+      - startLon
+      - endLat
+      - endLon
+    Stop:
+      title: Stop
+      description: '`isEngineRunning` is true if the ignition was on for most of the
+        stop.'
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vehicleId:
+          type: string
+          format: uuid
+        startTs:
+          type: string
+        endTs:
+          type: string
+        lat:
+          type: number
+        lon:
+          type: number
+        address:
+          type: string
+        isEngineRunning:
+          type: boolean
+      required:
+      - id
+      - vehicleId
+      - startTs
+      - endTs
+      - lat
+      - lon
+      - address
+      - isEngineRunning
     TokenPair:
       type: object
       description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
@@ -1755,6 +1950,50 @@ components:
       - ts
       - lat
       - lon
+    Trip:
+      title: Trip
+      description: |-
+        `endTs` and `endAddress` are null while the trip is in progress.
+
+        Linear interpolation in time between route points gives the position and the speed.
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        vehicleId:
+          type: string
+          format: uuid
+        startTs:
+          type: string
+        endTs:
+          anyOf:
+          - type: string
+          - type: 'null'
+        distanceKm:
+          type: number
+        maxSpeedKmh:
+          type: number
+        startAddress:
+          type: string
+        endAddress:
+          anyOf:
+          - type: string
+          - type: 'null'
+        route:
+          type: array
+          items:
+            $ref: '#/components/schemas/RoutePoint'
+      required:
+      - id
+      - vehicleId
+      - startTs
+      - endTs
+      - distanceKm
+      - maxSpeedKmh
+      - startAddress
+      - endAddress
+      - route
     User:
       type: object
       properties:

@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from milepost.history import views
+
+urlpatterns = [
+    path("vehicles/<uuid:vehicle_id>/history", views.HistoryView.as_view()),
+]

@@ -54,6 +54,7 @@ def evaluate_batch(shard: int) -> bool:
                 live_state.last_rejection_at = entry.received_at
             for fix in upload.fixes:
                 live_state.snapshot = advance_snapshot(live_state.snapshot, fix)
+            if upload.fixes or not upload.rejection_code:
                 live_state.is_online = True
                 live_state.last_received_at = entry.received_at
     save_live_states(live_states.values())

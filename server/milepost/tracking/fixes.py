@@ -22,10 +22,15 @@ class Fix(msgspec.Struct, array_like=True, frozen=True, gc=False):
     heading: int | None = None
     ignition: bool | None = None
     odometer_km: float | None = None
+    # True for a phone, whose odometer is its own counter and never the vehicle's.
+    has_relative_odometer: bool = False
 
 
 class VehicleUpload(msgspec.Struct, array_like=True):
-    """What one ingest commit received for one vehicle, in arrival order."""
+    """What one ingest commit received for one vehicle, in arrival order.
+
+    An upload with no fixes and no rejection code is a heartbeat.
+    """
 
     vehicle_id: UUID
     fixes: list[Fix] = []
