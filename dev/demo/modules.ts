@@ -1,0 +1,7 @@
+import type { SeedModule } from './context';
+
+/** These run in order before the first fix, so that they apply to the history. */
+export const MODULES_BEFORE_HISTORY: SeedModule[] = [];
+
+/** These run in order once the history is evaluated. */
+export const MODULES_AFTER_HISTORY: SeedModule[] = [];

@@ -1,0 +1,7 @@
+export type Coordinate = { lat: number; lon: number };
+
+/** Where the demo vehicles park between shifts. */
+export const BASES = {
+  westTownDepot: { lat: 41.8961, lon: -87.6672 },
+  northYard: { lat: 41.9322, lon: -87.6879 },
+} satisfies Record<string, Coordinate>;

@@ -1,0 +1,36 @@
+import path from 'node:path';
+import { defineConfig, mergeConfig, type UserConfig } from 'vite';
+import createWebConfig from '../web/vite.config';
+import { serveOfflineBasemap } from './basemap/vitePlugin';
+import { getDevStack } from './stack/settings';
+
+// Every path except / and /app belongs to the server.
+const SERVER_PATH_PATTERN = '^/(?!(app)?(/|\\?|$))';
+
+export default defineConfig(environment => {
+  const stack = getDevStack();
+  const listener = {
+    host: stack.host,
+    port: stack.port,
+    strictPort: true,
+    proxy: {
+      [SERVER_PATH_PATTERN]: {
+        target: stack.apiUrl,
+        ws: true,
+      },
+    },
+  };
+  return mergeConfig(createWebConfig(environment), {
+    root: path.join(__dirname, 'web'),
+    logLevel: 'warn',
+    plugins: [serveOfflineBasemap()],
+    server: listener,
+    preview: listener,
+    build: {
+      outDir: path.join(stack.cacheDirectory, 'web'),
+      minify: false,
+      reportCompressedSize: false,
+      chunkSizeWarningLimit: Infinity,
+    },
+  } satisfies UserConfig);
+});

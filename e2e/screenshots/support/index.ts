@@ -1,0 +1,2 @@
+export { getVehicle } from '../../../dev/demo/context';
+export { captureScreen } from './captureScreen';
