@@ -3,6 +3,208 @@ info:
   title: Milepost API
   version: 1.0.0
 paths:
+  /alerts:
+    get:
+      operationId: alertsList
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: isAcknowledged
+        schema:
+          type:
+          - boolean
+          - 'null'
+      - in: query
+        name: pageSize
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: type
+        schema:
+          enum:
+          - overspeed
+          - unauthorized_use
+          - maintenance_due
+          - geofence_enter
+          - geofence_exit
+          - device_offline
+          type: string
+          x-spec-enum-id: a20e3be53261bf1e
+          minLength: 1
+        description: |-
+          * `overspeed` - Overspeed
+          * `unauthorized_use` - Unauthorized Use
+          * `maintenance_due` - Maintenance Due
+          * `geofence_enter` - Geofence Enter
+          * `geofence_exit` - Geofence Exit
+          * `device_offline` - Device Offline
+      - in: query
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - alerts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AlertList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /alerts/{alertId}:
+    get:
+      operationId: alertsRetrieve
+      parameters:
+      - in: path
+        name: alertId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Alert'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /alerts/{alertId}/acknowledge:
+    post:
+      operationId: alertsAcknowledgeCreate
+      description: Acknowledge the alert. If someone already has, the response names
+        them.
+      parameters:
+      - in: path
+        name: alertId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - alerts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Alert'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /alerts/acknowledge-all:
+    post:
+      operationId: alertsAcknowledgeAllCreate
+      tags:
+      - alerts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AcknowledgeAllRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AcknowledgedAlerts'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /alerts/unacknowledged:
+    get:
+      operationId: alertsUnacknowledgedRetrieve
+      parameters:
+      - in: query
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: type
+        schema:
+          enum:
+          - overspeed
+          - unauthorized_use
+          - maintenance_due
+          - geofence_enter
+          - geofence_exit
+          - device_offline
+          type: string
+          x-spec-enum-id: a20e3be53261bf1e
+          minLength: 1
+        description: |-
+          * `overspeed` - Overspeed
+          * `unauthorized_use` - Unauthorized Use
+          * `maintenance_due` - Maintenance Due
+          * `geofence_enter` - Geofence Enter
+          * `geofence_exit` - Geofence Exit
+          * `device_offline` - Device Offline
+      - in: query
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - alerts
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnacknowledgedAlerts'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /auth/login:
     post:
       operationId: authLoginCreate
@@ -688,12 +890,125 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /notification-preferences:
+    get:
+      operationId: notificationPreferencesRetrieve
+      tags:
+      - notification-preferences
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferences'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: notificationPreferencesPartialUpdate
+      tags:
+      - notification-preferences
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedNotificationPreferencesRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPreferences'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /ping:
     get:
       operationId: pingRetrieve
       description: A route that takes no access token.
       tags:
       - ping
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /push-token:
+    put:
+      operationId: pushTokenUpdate
+      description: Store the push address of this sign-in's device.
+      tags:
+      - push-token
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /pushes:
+    get:
+      operationId: pushesList
+      description: List the user's unconfirmed pushes of the last 10 minutes, oldest
+        first.
+      tags:
+      - pushes
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PushMessageList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /pushes/confirm:
+    post:
+      operationId: pushesConfirmCreate
+      description: Report that an app in the foreground showed these pushes, so that
+        they are not mailed.
+      tags:
+      - pushes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushConfirmationRequest'
+        required: true
+      security:
+      - jwtAuth: []
       responses:
         '204':
           description: No response body
@@ -968,6 +1283,200 @@ paths:
                 $ref: '#/components/schemas/ApiError'
 components:
   schemas:
+    AcknowledgeAllRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        fleetId:
+          type: string
+          format: uuid
+        vehicleId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - overspeed
+          - unauthorized_use
+          - maintenance_due
+          - geofence_enter
+          - geofence_exit
+          - device_offline
+          type: string
+          description: |-
+            * `overspeed` - Overspeed
+            * `unauthorized_use` - Unauthorized Use
+            * `maintenance_due` - Maintenance Due
+            * `geofence_enter` - Geofence Enter
+            * `geofence_exit` - Geofence Exit
+            * `device_offline` - Device Offline
+          x-spec-enum-id: a20e3be53261bf1e
+        createdBefore:
+          type: string
+          format: date-time
+          description: Alerts stored after this time stay unacknowledged.
+      required:
+      - createdBefore
+      - fleetId
+    AcknowledgedAlerts:
+      title: AcknowledgedAlerts
+      type: object
+      properties:
+        count:
+          type: integer
+      required:
+      - count
+    Alert:
+      title: Alert
+      description: '`message` is in the reader''s units. `value` is an overspeed''s
+        peak in km/h.'
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fleetId:
+          type: string
+          format: uuid
+        vehicleId:
+          type: string
+          format: uuid
+        vehicleName:
+          type: string
+        type:
+          enum:
+          - device_offline
+          - geofence_enter
+          - geofence_exit
+          - maintenance_due
+          - overspeed
+          - unauthorized_use
+        ts:
+          type: string
+        lat:
+          anyOf:
+          - type: number
+          - type: 'null'
+        lon:
+          anyOf:
+          - type: number
+          - type: 'null'
+        address:
+          anyOf:
+          - type: string
+          - type: 'null'
+        value:
+          anyOf:
+          - type: number
+          - type: 'null'
+        message:
+          type: string
+        speedLimitKmh:
+          anyOf:
+          - type: number
+          - type: 'null'
+        allowedSchedule:
+          anyOf:
+          - $ref: '#/components/schemas/Schedule'
+          - type: 'null'
+        trigger:
+          anyOf:
+          - enum:
+            - ignition
+            - movement
+          - type: 'null'
+        geofenceId:
+          anyOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        geofenceName:
+          anyOf:
+          - type: string
+          - type: 'null'
+        maintenance:
+          anyOf:
+          - $ref: '#/components/schemas/AlertMaintenance'
+          - type: 'null'
+        resolvedAt:
+          anyOf:
+          - type: string
+          - type: 'null'
+        acknowledgedAt:
+          anyOf:
+          - type: string
+          - type: 'null'
+        acknowledgedBy:
+          anyOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        acknowledgedByName:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - id
+      - fleetId
+      - vehicleId
+      - vehicleName
+      - type
+      - ts
+      - lat
+      - lon
+      - address
+      - value
+      - message
+      - speedLimitKmh
+      - allowedSchedule
+      - trigger
+      - geofenceId
+      - geofenceName
+      - maintenance
+      - resolvedAt
+      - acknowledgedAt
+      - acknowledgedBy
+      - acknowledgedByName
+    AlertList:
+      title: AlertList
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Alert'
+        next:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - next
+    AlertMaintenance:
+      title: AlertMaintenance
+      description: The plan at the time of the alert. A remainder is negative once
+        it has passed.
+      type: object
+      properties:
+        title:
+          type: string
+        status:
+          enum:
+          - due_soon
+          - overdue
+        remainingKm:
+          anyOf:
+          - type: number
+          - type: 'null'
+        remainingDays:
+          anyOf:
+          - type: integer
+          - type: 'null'
+      required:
+      - title
+      - status
+      - remainingKm
+      - remainingDays
     AllowedScheduleRequest:
       type: object
       description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
@@ -1496,6 +2005,49 @@ components:
       - name
       - plate
       - speedLimitKmh
+    NotificationPreferences:
+      type: object
+      properties:
+        enabledTypes:
+          type: array
+          items:
+            enum:
+            - overspeed
+            - unauthorized_use
+            - maintenance_due
+            - geofence_enter
+            - geofence_exit
+            - device_offline
+            type: string
+            description: |-
+              * `overspeed` - Overspeed
+              * `unauthorized_use` - Unauthorized Use
+              * `maintenance_due` - Maintenance Due
+              * `geofence_enter` - Geofence Enter
+              * `geofence_exit` - Geofence Exit
+              * `device_offline` - Device Offline
+            x-spec-enum-id: a20e3be53261bf1e
+          maxItems: 6
+        quietStart:
+          type:
+          - string
+          - 'null'
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        quietEnd:
+          type:
+          - string
+          - 'null'
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        allowsUnauthorizedUseWhenQuiet:
+          type: boolean
+        isEmailEnabled:
+          type: boolean
+      required:
+      - allowsUnauthorizedUseWhenQuiet
+      - enabledTypes
+      - isEmailEnabled
+      - quietEnd
+      - quietStart
     PaginatedFleetList:
       type: object
       required:
@@ -1544,6 +2096,43 @@ components:
         hasMissedFill:
           type: boolean
           description: Defaults to false.
+    PatchedNotificationPreferencesRequest:
+      type: object
+      properties:
+        enabledTypes:
+          type: array
+          items:
+            enum:
+            - overspeed
+            - unauthorized_use
+            - maintenance_due
+            - geofence_enter
+            - geofence_exit
+            - device_offline
+            type: string
+            description: |-
+              * `overspeed` - Overspeed
+              * `unauthorized_use` - Unauthorized Use
+              * `maintenance_due` - Maintenance Due
+              * `geofence_enter` - Geofence Enter
+              * `geofence_exit` - Geofence Exit
+              * `device_offline` - Device Offline
+            x-spec-enum-id: a20e3be53261bf1e
+          maxItems: 6
+        quietStart:
+          type:
+          - string
+          - 'null'
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        quietEnd:
+          type:
+          - string
+          - 'null'
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        allowsUnauthorizedUseWhenQuiet:
+          type: boolean
+        isEmailEnabled:
+          type: boolean
     PatchedPlanSettingsRequest:
       type: object
       description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
@@ -1705,6 +2294,84 @@ components:
       required:
       - results
       - next
+    PushConfirmationRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        pushIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+      required:
+      - pushIds
+    PushMessage:
+      title: PushMessage
+      description: A `push` event is an array of these. `alertId` is null in a summary
+        of several alerts.
+      type: object
+      properties:
+        title:
+          type: string
+        body:
+          type: string
+        id:
+          type: string
+          format: uuid
+        fleetId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - device_offline
+          - geofence_enter
+          - geofence_exit
+          - maintenance_due
+          - overspeed
+          - unauthorized_use
+        alertId:
+          anyOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        alertCount:
+          type: integer
+      required:
+      - title
+      - body
+      - id
+      - fleetId
+      - type
+      - alertId
+      - alertCount
+    PushMessageList:
+      title: PushMessageList
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PushMessage'
+        next:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - next
+    PushTokenRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 4096
+      required:
+      - token
     RefreshTokenRequest:
       type: object
       description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
@@ -1994,6 +2661,19 @@ components:
       - startAddress
       - endAddress
       - route
+    UnacknowledgedAlerts:
+      title: UnacknowledgedAlerts
+      description: '`count` stops at 1,000. `countedAt` is the `createdBefore` that
+        acknowledges these alerts.'
+      type: object
+      properties:
+        count:
+          type: integer
+        countedAt:
+          type: string
+      required:
+      - count
+      - countedAt
     User:
       type: object
       properties:

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from milepost.notifications import views
+
+urlpatterns = [
+    path("notification-preferences", views.PreferencesView.as_view()),
+    path("push-token", views.PushTokenView.as_view()),
+    path("pushes", views.PushListView.as_view()),
+    path("pushes/confirm", views.PushConfirmationView.as_view()),
+]
