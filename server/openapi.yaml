@@ -576,21 +576,371 @@ paths:
     post:
       operationId: ingestCreate
       description: Takes one fix, or an array of up to 1,000, and answers after the
-        commit.
-      parameters:
-      - in: query
-        name: ingestKey
-        schema:
-          type: string
-        description: Or send it as a Bearer token.
+        commit. A single rejected fix is a 422. In an array it is listed in `rejections`.
       tags:
       - ingest
       requestBody:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/TrackerFixRequest'
+              oneOf:
+              - title: TrackerFix
+                description: A fix in Milepost's JSON format. A `ts` without an offset
+                  is UTC.
+                type: object
+                properties:
+                  deviceId:
+                    type: string
+                    pattern: ^[A-Za-z0-9._:-]{1,64}$
+                  ts:
+                    type: string
+                  lat:
+                    type: number
+                  lon:
+                    type: number
+                  speedKmh:
+                    anyOf:
+                    - type: number
+                      minimum: 0
+                      maximum: 10000
+                    - type: 'null'
+                    default: null
+                  heading:
+                    anyOf:
+                    - type: number
+                      minimum: 0
+                      maximum: 360
+                    - type: 'null'
+                    default: null
+                  ignition:
+                    anyOf:
+                    - type: boolean
+                    - type: 'null'
+                    default: null
+                  odometerKm:
+                    anyOf:
+                    - type: number
+                      minimum: 0
+                      maximum: 10000000
+                    - type: 'null'
+                    default: null
+                required:
+                - deviceId
+                - ts
+                - lat
+                - lon
+              - type: array
+                items:
+                  title: TrackerFix
+                  description: A fix in Milepost's JSON format. A `ts` without an
+                    offset is UTC.
+                  type: object
+                  properties:
+                    deviceId:
+                      type: string
+                      pattern: ^[A-Za-z0-9._:-]{1,64}$
+                    ts:
+                      type: string
+                    lat:
+                      type: number
+                    lon:
+                      type: number
+                    speedKmh:
+                      anyOf:
+                      - type: number
+                        minimum: 0
+                        maximum: 10000
+                      - type: 'null'
+                      default: null
+                    heading:
+                      anyOf:
+                      - type: number
+                        minimum: 0
+                        maximum: 360
+                      - type: 'null'
+                      default: null
+                    ignition:
+                      anyOf:
+                      - type: boolean
+                      - type: 'null'
+                      default: null
+                    odometerKm:
+                      anyOf:
+                      - type: number
+                        minimum: 0
+                        maximum: 10000000
+                      - type: 'null'
+                      default: null
+                  required:
+                  - deviceId
+                  - ts
+                  - lat
+                  - lon
+                maxItems: 1000
+      security:
+      - ingestKeyBearer: []
+      - ingestKeyQuery: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /ingest/osmand/{ingestKey}:
+    get:
+      operationId: ingestOsmandRetrieve
+      description: The OsmAnd protocol. A rejected message also gets 200, because
+        the sender retries any other status and blocks its queue.
+      parameters:
+      - in: query
+        name: bearing
+        schema:
+          type: number
+      - in: query
+        name: deviceid
+        schema:
+          type: string
+          description: An alias of `id`.
+      - in: query
+        name: heading
+        schema:
+          type: number
+          description: An alias of `bearing`.
+      - in: query
+        name: id
+        schema:
+          type: string
+          description: The vehicle's device ID.
+      - in: query
+        name: ignition
+        schema:
+          type: boolean
+      - in: path
+        name: ingestKey
+        schema:
+          type: string
         required: true
+      - in: query
+        name: lat
+        schema:
+          type: number
+      - in: query
+        name: location
+        schema:
+          type: string
+          description: '`lat,lon`, in place of both.'
+      - in: query
+        name: lon
+        schema:
+          type: number
+      - in: query
+        name: odometer
+        schema:
+          type: number
+          description: In metres.
+      - in: query
+        name: speed
+        schema:
+          type: number
+      - in: query
+        name: speedUnit
+        schema:
+          type: string
+          enum:
+          - kn
+          - mps
+          - kmh
+          - mph
+          default: kn
+      - in: query
+        name: timestamp
+        schema:
+          type: string
+          description: Epoch seconds or milliseconds, or ISO 8601. The default is
+            now.
+      - in: query
+        name: valid
+        schema:
+          type: boolean
+          description: False makes the message a heartbeat.
+      tags:
+      - ingest
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: ingestOsmandCreate
+      description: The OsmAnd protocol. A rejected message also gets 200, because
+        the sender retries any other status and blocks its queue.
+      parameters:
+      - in: query
+        name: bearing
+        schema:
+          type: number
+      - in: query
+        name: deviceid
+        schema:
+          type: string
+          description: An alias of `id`.
+      - in: query
+        name: heading
+        schema:
+          type: number
+          description: An alias of `bearing`.
+      - in: query
+        name: id
+        schema:
+          type: string
+          description: The vehicle's device ID.
+      - in: query
+        name: ignition
+        schema:
+          type: boolean
+      - in: path
+        name: ingestKey
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: lat
+        schema:
+          type: number
+      - in: query
+        name: location
+        schema:
+          type: string
+          description: '`lat,lon`, in place of both.'
+      - in: query
+        name: lon
+        schema:
+          type: number
+      - in: query
+        name: odometer
+        schema:
+          type: number
+          description: In metres.
+      - in: query
+        name: speed
+        schema:
+          type: number
+      - in: query
+        name: speedUnit
+        schema:
+          type: string
+          enum:
+          - kn
+          - mps
+          - kmh
+          - mph
+          default: kn
+      - in: query
+        name: timestamp
+        schema:
+          type: string
+          description: Epoch seconds or milliseconds, or ISO 8601. The default is
+            now.
+      - in: query
+        name: valid
+        schema:
+          type: boolean
+          description: False makes the message a heartbeat.
+      tags:
+      - ingest
+      requestBody:
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              type: object
+              properties:
+                id:
+                  type: string
+                  description: The vehicle's device ID.
+                deviceid:
+                  type: string
+                  description: An alias of `id`.
+                lat:
+                  type: number
+                lon:
+                  type: number
+                location:
+                  type: string
+                  description: '`lat,lon`, in place of both.'
+                timestamp:
+                  type: string
+                  description: Epoch seconds or milliseconds, or ISO 8601. The default
+                    is now.
+                speed:
+                  type: number
+                speedUnit:
+                  type: string
+                  enum:
+                  - kn
+                  - mps
+                  - kmh
+                  - mph
+                  default: kn
+                bearing:
+                  type: number
+                heading:
+                  type: number
+                  description: An alias of `bearing`.
+                ignition:
+                  type: boolean
+                odometer:
+                  type: number
+                  description: In metres.
+                valid:
+                  type: boolean
+                  description: False makes the message a heartbeat.
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PhoneMessageRequest'
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IngestResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /ingest/traccar:
+    post:
+      operationId: ingestTraccarCreate
+      description: Traccar's JSON position forwarding. A rejected message also gets
+        200, because the sender retries any other status and blocks its queue.
+      tags:
+      - ingest
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TraccarMessageRequest'
+        required: true
+      security:
+      - ingestKeyBearer: []
+      - ingestKeyQuery: []
       responses:
         '200':
           content:
@@ -1765,8 +2115,12 @@ components:
       properties:
         ingestKey:
           type: string
+        publicUrl:
+          type: string
+          description: The server's address as trackers reach it.
       required:
       - ingestKey
+      - publicUrl
     IngestResult:
       title: IngestResult
       type: object
@@ -2245,6 +2599,49 @@ components:
             * `electric` - Electric
             * `other` - Other
           x-spec-enum-id: 71b69346228d9a2a
+    PhoneCoordinates:
+      title: PhoneCoordinates
+      description: '`speed` is in m/s. A `speed` or `heading` of -1 is unknown.'
+      type: object
+      properties:
+        latitude:
+          type: number
+        longitude:
+          type: number
+        speed:
+          default: null
+        heading:
+          default: null
+      required:
+      - latitude
+      - longitude
+    PhoneLocation:
+      title: PhoneLocation
+      description: '`odometer` is the phone''s own counter, in metres.'
+      type: object
+      properties:
+        timestamp:
+          type: string
+        coords:
+          anyOf:
+          - $ref: '#/components/schemas/PhoneCoordinates'
+          - type: 'null'
+          default: null
+        odometer:
+          default: null
+      required:
+      - timestamp
+    PhoneMessageRequest:
+      title: PhoneMessage
+      type: object
+      properties:
+        device_id:
+          type: string
+        location:
+          $ref: '#/components/schemas/PhoneLocation'
+      required:
+      - device_id
+      - location
     Position:
       title: Position
       type: object
@@ -2572,51 +2969,58 @@ components:
       required:
       - access
       - refresh
-    TrackerFixRequest:
-      title: TrackerFix
-      description: A fix in Milepost's JSON format. A `ts` without an offset is UTC.
+    TraccarDevice:
+      title: TraccarDevice
       type: object
       properties:
-        deviceId:
+        uniqueId:
           type: string
-          pattern: ^[A-Za-z0-9._:-]{1,64}$
-        ts:
-          type: string
-        lat:
-          type: number
-        lon:
-          type: number
-        speedKmh:
-          anyOf:
-          - type: number
-            minimum: 0
-            maximum: 10000
-          - type: 'null'
-          default: null
-        heading:
-          anyOf:
-          - type: number
-            minimum: 0
-            maximum: 360
-          - type: 'null'
-          default: null
-        ignition:
-          anyOf:
-          - type: boolean
-          - type: 'null'
-          default: null
-        odometerKm:
-          anyOf:
-          - type: number
-            minimum: 0
-            maximum: 10000000
-          - type: 'null'
-          default: null
       required:
-      - deviceId
-      - ts
-      - lat
-      - lon
+      - uniqueId
+    TraccarMessageRequest:
+      title: TraccarMessage
+      type: object
+      properties:
+        device:
+          $ref: '#/components/schemas/TraccarDevice'
+        position:
+          $ref: '#/components/schemas/TraccarPosition'
+      required:
+      - device
+      - position
+    TraccarPosition:
+      title: TraccarPosition
+      description: '`speed` is in knots. `attributes` can hold `ignition`, and `odometer`
+        in metres.'
+      type: object
+      properties:
+        fixTime:
+          type: string
+          format: date-time
+        latitude:
+          type: number
+        longitude:
+          type: number
+        deviceTime:
+          anyOf:
+          - type: string
+            format: date-time
+          - type: 'null'
+          default: null
+        valid:
+          type: boolean
+          default: true
+        speed:
+          default: null
+        course:
+          default: null
+        attributes:
+          type: object
+          default: {}
+      required:
+      - fixTime
+      - latitude
+      - longitude
     Trip:
       title: Trip
       description: |-
@@ -2856,6 +3260,14 @@ components:
       - results
       - next
   securitySchemes:
+    ingestKeyBearer:
+      type: http
+      scheme: bearer
+      description: A vehicle's or a fleet's key.
+    ingestKeyQuery:
+      type: apiKey
+      in: query
+      name: ingestKey
     jwtAuth:
       type: http
       scheme: bearer

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from django.conf import settings
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
@@ -16,6 +17,11 @@ from milepost.vehicles.selectors import get_vehicle
 
 class IngestKeySerializer(Serializer):
     ingest_key = serializers.CharField()
+    public_url = serializers.CharField(help_text="The server's address as trackers reach it.")
+
+
+def build_key_response(key: str) -> Response:
+    return Response({"ingestKey": key, "publicUrl": settings.PUBLIC_URL})
 
 
 def require_key_scope(
@@ -31,10 +37,10 @@ def require_key_scope(
 class IngestKeyView(APIView):
     @extend_schema(responses=IngestKeySerializer)
     def get(self, request: Request, **path_ids: UUID) -> Response:
-        return Response({"ingestKey": get_or_create_key(*require_key_scope(request, **path_ids))})
+        return build_key_response(get_or_create_key(*require_key_scope(request, **path_ids)))
 
 
 class IngestKeyRotationView(APIView):
     @extend_schema(request=None, responses=IngestKeySerializer)
     def post(self, request: Request, **path_ids: UUID) -> Response:
-        return Response({"ingestKey": rotate_key(*require_key_scope(request, **path_ids))})
+        return build_key_response(rotate_key(*require_key_scope(request, **path_ids)))

@@ -28,9 +28,19 @@ class Writer:
     def __init__(self) -> None:
         self.queue: queue.Queue[QueuedRequest] = queue.Queue(MAX_QUEUED_REQUESTS)
         self.uptime_deadline = 0.0
+        self.is_running = False
+        self.thread = threading.Thread(target=self.run, name="ingest-writer", daemon=True)
 
     def start(self) -> None:
-        threading.Thread(target=self.run, name="ingest-writer", daemon=True).start()
+        self.is_running = True
+        self.thread.start()
+
+    def stop(self) -> None:
+        """End the thread after its current commit, and close its database connection."""
+        self.is_running = False
+        # An empty request wakes the thread if it is waiting.
+        self.queue.put((IngestRequest("", []), Future()))
+        self.thread.join()
 
     def submit_request(self, request: IngestRequest) -> IngestOutcome:
         """Return after the commit. A 503 tells the tracker to resend, which is idempotent."""
@@ -42,8 +52,9 @@ class Writer:
             raise ServiceUnavailable from error
 
     def run(self) -> None:
-        while True:
+        while self.is_running:
             self.commit_requests(self.dequeue_requests())
+        connection.close()
 
     def dequeue_requests(self) -> list[QueuedRequest]:
         queued: list[QueuedRequest] = []
