@@ -1368,6 +1368,195 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /reports/activity:
+    get:
+      operationId: reportsActivityRetrieve
+      parameters:
+      - in: query
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: format
+        schema:
+          enum:
+          - json
+          - csv
+          type: string
+          x-spec-enum-id: 2d1a7513ddee4786
+          default: json
+          minLength: 1
+        description: |-
+          * `json` - json
+          * `csv` - csv
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: Inclusive, in the fleet's time zone.
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Inclusive, in the fleet's time zone.
+        required: true
+      - in: query
+        name: vehicleIds
+        schema:
+          type: string
+          minLength: 1
+        description: At most 100, comma-separated. Absent for all.
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ActivityReport'
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /reports/fuel:
+    get:
+      operationId: reportsFuelRetrieve
+      parameters:
+      - in: query
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: format
+        schema:
+          enum:
+          - json
+          - csv
+          type: string
+          x-spec-enum-id: 2d1a7513ddee4786
+          default: json
+          minLength: 1
+        description: |-
+          * `json` - json
+          * `csv` - csv
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: Inclusive, in the fleet's time zone.
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Inclusive, in the fleet's time zone.
+        required: true
+      - in: query
+        name: vehicleIds
+        schema:
+          type: string
+          minLength: 1
+        description: At most 100, comma-separated. Absent for all.
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FuelReport'
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /reports/maintenance:
+    get:
+      operationId: reportsMaintenanceRetrieve
+      parameters:
+      - in: query
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: format
+        schema:
+          enum:
+          - json
+          - csv
+          type: string
+          x-spec-enum-id: 2d1a7513ddee4786
+          default: json
+          minLength: 1
+        description: |-
+          * `json` - json
+          * `csv` - csv
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        description: Inclusive, in the fleet's time zone.
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        description: Inclusive, in the fleet's time zone.
+        required: true
+      - in: query
+        name: vehicleIds
+        schema:
+          type: string
+          minLength: 1
+        description: At most 100, comma-separated. Absent for all.
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MaintenanceReport'
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /vehicles:
     get:
       operationId: vehiclesList
@@ -1676,6 +1865,129 @@ components:
           type: integer
       required:
       - count
+    ActivityPoint:
+      title: ActivityPoint
+      type: object
+      properties:
+        distanceKm:
+          type: number
+        tripCount:
+          type: integer
+        drivingSeconds:
+          type: integer
+        idleSeconds:
+          type: integer
+        stopCount:
+          type: integer
+        maxSpeedKmh:
+          type: number
+        alertCount:
+          type: integer
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - distanceKm
+      - tripCount
+      - drivingSeconds
+      - idleSeconds
+      - stopCount
+      - maxSpeedKmh
+      - alertCount
+      - startDate
+      - endDate
+    ActivityReport:
+      title: ActivityReport
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActivityRow'
+        totals:
+          $ref: '#/components/schemas/ActivityTotals'
+        previousTotals:
+          $ref: '#/components/schemas/ActivityTotals'
+        seriesInterval:
+          enum:
+          - day
+          - month
+          - week
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/ActivityPoint'
+      required:
+      - rows
+      - totals
+      - previousTotals
+      - seriesInterval
+      - series
+    ActivityRow:
+      title: ActivityRow
+      type: object
+      properties:
+        distanceKm:
+          type: number
+        tripCount:
+          type: integer
+        drivingSeconds:
+          type: integer
+        idleSeconds:
+          type: integer
+        stopCount:
+          type: integer
+        maxSpeedKmh:
+          type: number
+        alertCount:
+          type: integer
+        vehicleId:
+          type: string
+          format: uuid
+        vehicleName:
+          type: string
+        plate:
+          type: string
+      required:
+      - distanceKm
+      - tripCount
+      - drivingSeconds
+      - idleSeconds
+      - stopCount
+      - maxSpeedKmh
+      - alertCount
+      - vehicleId
+      - vehicleName
+      - plate
+    ActivityTotals:
+      title: ActivityTotals
+      type: object
+      properties:
+        distanceKm:
+          type: number
+        tripCount:
+          type: integer
+        drivingSeconds:
+          type: integer
+        idleSeconds:
+          type: integer
+        stopCount:
+          type: integer
+        maxSpeedKmh:
+          type: number
+        alertCount:
+          type: integer
+      required:
+      - distanceKm
+      - tripCount
+      - drivingSeconds
+      - idleSeconds
+      - stopCount
+      - maxSpeedKmh
+      - alertCount
     Alert:
       title: Alert
       description: '`message` is in the reader''s units. `value` is an overspeed''s
@@ -1984,6 +2296,23 @@ components:
       - name
       - timeZone
       - unit
+    FuelCost:
+      title: FuelCost
+      description: '`costPerKm` covers the intervals between full tanks only.'
+      type: object
+      properties:
+        currency:
+          type: string
+        cost:
+          type: number
+        costPerKm:
+          anyOf:
+          - type: number
+          - type: 'null'
+      required:
+      - currency
+      - cost
+      - costPerKm
     FuelEntry:
       title: FuelEntry
       description: For an electric vehicle, `litres` holds kWh. `distanceKm` is since
@@ -2046,6 +2375,155 @@ components:
       required:
       - results
       - next
+    FuelPoint:
+      title: FuelPoint
+      type: object
+      properties:
+        fillCount:
+          type: integer
+        distanceKm:
+          type: number
+        litres:
+          type: number
+        litresPer100Km:
+          anyOf:
+          - type: number
+          - type: 'null'
+        kwh:
+          type: number
+        kwhPer100Km:
+          anyOf:
+          - type: number
+          - type: 'null'
+        costs:
+          type: array
+          items:
+            $ref: '#/components/schemas/FuelCost'
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - fillCount
+      - distanceKm
+      - litres
+      - litresPer100Km
+      - kwh
+      - kwhPer100Km
+      - costs
+      - startDate
+      - endDate
+    FuelReport:
+      title: FuelReport
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/FuelRow'
+        totals:
+          $ref: '#/components/schemas/FuelTotals'
+        previousTotals:
+          $ref: '#/components/schemas/FuelTotals'
+        seriesInterval:
+          enum:
+          - day
+          - month
+          - week
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/FuelPoint'
+      required:
+      - rows
+      - totals
+      - previousTotals
+      - seriesInterval
+      - series
+    FuelRow:
+      title: FuelRow
+      type: object
+      properties:
+        fillCount:
+          type: integer
+        distanceKm:
+          type: number
+        litres:
+          type: number
+        litresPer100Km:
+          anyOf:
+          - type: number
+          - type: 'null'
+        kwh:
+          type: number
+        kwhPer100Km:
+          anyOf:
+          - type: number
+          - type: 'null'
+        costs:
+          type: array
+          items:
+            $ref: '#/components/schemas/FuelCost'
+        vehicleId:
+          type: string
+          format: uuid
+        vehicleName:
+          type: string
+        plate:
+          type: string
+        isElectric:
+          type: boolean
+      required:
+      - fillCount
+      - distanceKm
+      - litres
+      - litresPer100Km
+      - kwh
+      - kwhPer100Km
+      - costs
+      - vehicleId
+      - vehicleName
+      - plate
+      - isElectric
+    FuelTotals:
+      title: FuelTotals
+      description: |-
+        Electric vehicles count toward the kWh figures, and the others toward the litre figures.
+
+        `distanceKm` and consumption cover the intervals between full tanks that end in the period.
+        `costs` has one item per currency, the most often used first.
+      type: object
+      properties:
+        fillCount:
+          type: integer
+        distanceKm:
+          type: number
+        litres:
+          type: number
+        litresPer100Km:
+          anyOf:
+          - type: number
+          - type: 'null'
+        kwh:
+          type: number
+        kwhPer100Km:
+          anyOf:
+          - type: number
+          - type: 'null'
+        costs:
+          type: array
+          items:
+            $ref: '#/components/schemas/FuelCost'
+      required:
+      - fillCount
+      - distanceKm
+      - litres
+      - litresPer100Km
+      - kwh
+      - kwhPer100Km
+      - costs
     Health:
       title: Health
       type: object
@@ -2199,6 +2677,99 @@ components:
       required:
       - results
       - next
+    MaintenancePoint:
+      title: MaintenancePoint
+      type: object
+      properties:
+        doneCount:
+          type: integer
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - doneCount
+      - startDate
+      - endDate
+    MaintenanceReport:
+      title: MaintenanceReport
+      type: object
+      properties:
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/MaintenanceRow'
+        totals:
+          $ref: '#/components/schemas/MaintenanceTotals'
+        previousTotals:
+          $ref: '#/components/schemas/ServiceTotals'
+        seriesInterval:
+          enum:
+          - day
+          - month
+          - week
+        series:
+          type: array
+          items:
+            $ref: '#/components/schemas/MaintenancePoint'
+      required:
+      - rows
+      - totals
+      - previousTotals
+      - seriesInterval
+      - series
+    MaintenanceRow:
+      title: MaintenanceRow
+      type: object
+      properties:
+        doneCount:
+          type: integer
+        planCount:
+          type: integer
+        dueSoonCount:
+          type: integer
+        overdueCount:
+          type: integer
+        vehicleId:
+          type: string
+          format: uuid
+        vehicleName:
+          type: string
+        plate:
+          type: string
+        nextPlan:
+          anyOf:
+          - $ref: '#/components/schemas/NextPlan'
+          - type: 'null'
+      required:
+      - doneCount
+      - planCount
+      - dueSoonCount
+      - overdueCount
+      - vehicleId
+      - vehicleName
+      - plate
+      - nextPlan
+    MaintenanceTotals:
+      title: MaintenanceTotals
+      description: '`doneCount` covers the period. The other counts are those of today.'
+      type: object
+      properties:
+        doneCount:
+          type: integer
+        planCount:
+          type: integer
+        dueSoonCount:
+          type: integer
+        overdueCount:
+          type: integer
+      required:
+      - doneCount
+      - planCount
+      - dueSoonCount
+      - overdueCount
     NewFuelEntryRequest:
       type: object
       description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
@@ -2359,6 +2930,42 @@ components:
       - name
       - plate
       - speedLimitKmh
+    NextPlan:
+      title: NextPlan
+      description: A remainder is negative once its limit is passed.
+      type: object
+      properties:
+        title:
+          type: string
+        status:
+          enum:
+          - due_soon
+          - ok
+          - overdue
+        dueKm:
+          anyOf:
+          - type: number
+          - type: 'null'
+        dueDate:
+          anyOf:
+          - type: string
+            format: date
+          - type: 'null'
+        remainingKm:
+          anyOf:
+          - type: number
+          - type: 'null'
+        remainingDays:
+          anyOf:
+          - type: integer
+          - type: 'null'
+      required:
+      - title
+      - status
+      - dueKm
+      - dueDate
+      - remainingKm
+      - remainingDays
     NotificationPreferences:
       type: object
       properties:
@@ -2878,6 +3485,14 @@ components:
       required:
       - results
       - next
+    ServiceTotals:
+      title: ServiceTotals
+      type: object
+      properties:
+        doneCount:
+          type: integer
+      required:
+      - doneCount
     SignUpRequest:
       type: object
       description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks

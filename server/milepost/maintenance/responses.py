@@ -1,5 +1,5 @@
 from datetime import date
-from typing import Literal
+from typing import Literal, cast
 from uuid import UUID
 
 from milepost.common.structs import CamelStruct
@@ -53,7 +53,7 @@ def build_plan(plan: models.MaintenancePlan) -> MaintenancePlan:
         last_done_at=plan.last_done_at,
         due_km=progress.due_km,
         due_date=progress.due_date,
-        status=progress.status.value,
+        status=cast(PlanStatusName, progress.status.value),
     )
 
 

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from milepost.reports import views
+
+urlpatterns = [
+    path("reports/activity", views.ActivityReportView.as_view()),
+    path("reports/fuel", views.FuelReportView.as_view()),
+    path("reports/maintenance", views.MaintenanceReportView.as_view()),
+]
