@@ -407,6 +407,132 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /fleets/{fleetId}/vehicle-imports:
+    post:
+      operationId: fleetsVehicleImportsCreate
+      description: Previews a CSV file of at most 5,000 vehicles and 2 MB. Creates
+        no vehicle.
+      parameters:
+      - in: path
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fleets
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/VehicleImportUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VehicleImportPreview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /fleets/{fleetId}/vehicle-imports/{importId}:
+    delete:
+      operationId: fleetsVehicleImportsDestroy
+      description: Discards a previewed file.
+      parameters:
+      - in: path
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fleets
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /fleets/{fleetId}/vehicle-imports/{importId}/confirm:
+    post:
+      operationId: fleetsVehicleImportsConfirmCreate
+      description: Creates every vehicle of a previewed file, or none.
+      parameters:
+      - in: path
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: importId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fleets
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VehicleImportResult'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /fleets/{fleetId}/vehicle-imports/template:
+    get:
+      operationId: fleetsVehicleImportsTemplateRetrieve
+      parameters:
+      - in: path
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fleets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /fuel:
     get:
       operationId: fuelList
@@ -3859,6 +3985,107 @@ components:
       - speedLimitKmh
       - allowedSchedule
       - fuelType
+    VehicleImportError:
+      title: VehicleImportError
+      description: '`column` is null for a fault of the whole row.'
+      type: object
+      properties:
+        column:
+          anyOf:
+          - enum:
+            - deviceId
+            - fuelType
+            - name
+            - odometerKm
+            - plate
+            - speedLimitKmh
+          - type: 'null'
+        message:
+          type: string
+      required:
+      - column
+      - message
+    VehicleImportPreview:
+      title: VehicleImportPreview
+      description: '`id` is null if any row has an error. Such a file is not kept.'
+      type: object
+      properties:
+        id:
+          anyOf:
+          - type: string
+            format: uuid
+          - type: 'null'
+        ignoredColumns:
+          type: array
+          items:
+            type: string
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/VehicleImportRow'
+      required:
+      - id
+      - ignoredColumns
+      - rows
+    VehicleImportResult:
+      title: VehicleImportResult
+      type: object
+      properties:
+        importedCount:
+          type: integer
+      required:
+      - importedCount
+    VehicleImportRow:
+      title: VehicleImportRow
+      type: object
+      properties:
+        rowNumber:
+          type: integer
+        name:
+          type: string
+        plate:
+          type: string
+        deviceId:
+          type: string
+        speedLimitKmh:
+          anyOf:
+          - type: number
+          - type: 'null'
+        odometerKm:
+          anyOf:
+          - type: number
+          - type: 'null'
+        fuelType:
+          anyOf:
+          - enum:
+            - diesel
+            - electric
+            - other
+            - petrol
+          - type: 'null'
+        errors:
+          type: array
+          items:
+            $ref: '#/components/schemas/VehicleImportError'
+      required:
+      - rowNumber
+      - name
+      - plate
+      - deviceId
+      - speedLimitKmh
+      - odometerKm
+      - fuelType
+      - errors
+    VehicleImportUploadRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     VehicleList:
       title: VehicleList
       type: object

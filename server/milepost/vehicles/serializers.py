@@ -10,6 +10,7 @@ from milepost.vehicles.schedule import TIME_OF_DAY_PATTERN, Schedule
 MIN_SPEED_LIMIT_KMH = 10
 MAX_SPEED_LIMIT_KMH = 250
 TIME_OF_DAY_ERRORS: dict[str, Any] = {"invalid": "Enter a time as HH:MM."}
+LENGTH_ERRORS = {"max_length": "Use at most {max_length} characters."}
 
 
 class AllowedScheduleSerializer(Serializer):
@@ -60,6 +61,10 @@ class VehicleSettingsSerializer(ModelSerializer[Vehicle]):
             "odometer_km",
             "fuel_type",
         ]
+        extra_kwargs = {
+            "name": {"error_messages": LENGTH_ERRORS},
+            "plate": {"error_messages": LENGTH_ERRORS},
+        }
 
 
 class NewVehicleSerializer(VehicleSettingsSerializer):

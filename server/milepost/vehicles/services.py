@@ -4,6 +4,7 @@ from django.db import IntegrityError, transaction
 from django.utils import timezone
 
 from milepost.common.errors import Conflict
+from milepost.maintenance.services import recheck_vehicle_plans
 from milepost.realtime.events import publish_resource_change
 from milepost.vehicles.models import Vehicle
 
@@ -35,6 +36,8 @@ def update_vehicle(vehicle: Vehicle, fields: dict[str, Any]) -> None:
     for name, value in fields.items():
         setattr(vehicle, name, value)
     save_vehicle(vehicle, update_fields=list(fields))
+    if "entered_odometer_km" in fields:
+        recheck_vehicle_plans(vehicle)
 
 
 def delete_vehicle(vehicle: Vehicle) -> None:

@@ -1,5 +1,6 @@
 import pytest
 
+from milepost.maintenance.models import MaintenancePlan
 from milepost.testing.factories import VehicleFactory
 
 SCHEDULE = {"days": [1, 2, 3, 4, 5], "start": "08:00", "end": "18:00"}
@@ -96,3 +97,12 @@ def test_member_cannot_edit(member_client, vehicle):
 
 def test_non_member_cannot_read(non_member_client, vehicle):
     assert non_member_client.get(f"/vehicles/{vehicle.id}").status_code == 404
+
+
+def test_odometer_correction_checks_maintenance_plans(owner_client, vehicle):
+    plan = {"title": "Oil", "everyKm": 10_000, "lastDoneKm": 0, "lastDoneAt": "2026-01-01"}
+    owner_client.post("/maintenance", plan | {"vehicleId": str(vehicle.id)})
+
+    owner_client.patch(f"/vehicles/{vehicle.id}", {"odometerKm": 9_600})
+
+    assert MaintenancePlan.objects.get().checked_status == "due_soon"
