@@ -679,6 +679,138 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /geofences:
+    get:
+      operationId: geofencesList
+      description: List the geofences by name, in one page.
+      parameters:
+      - in: query
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - geofences
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GeofenceList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: geofencesCreate
+      tags:
+      - geofences
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewGeofenceRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Geofence'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /geofences/{geofenceId}:
+    get:
+      operationId: geofencesRetrieve
+      parameters:
+      - in: path
+        name: geofenceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - geofences
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Geofence'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: geofencesPartialUpdate
+      parameters:
+      - in: path
+        name: geofenceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - geofences
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGeofenceSettingsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Geofence'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: geofencesDestroy
+      parameters:
+      - in: path
+        name: geofenceId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - geofences
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /health:
     get:
       operationId: healthRetrieve
@@ -1419,6 +1551,41 @@ paths:
       responses:
         '204':
           description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /places:
+    get:
+      operationId: placesList
+      description: 'Search towns and addresses, nearest to the fleet (default: the
+        user''s oldest) first.'
+      parameters:
+      - in: query
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: q
+        schema:
+          type: string
+          minLength: 2
+          maxLength: 200
+        required: true
+      tags:
+      - places
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlaceList'
+          description: ''
         default:
           description: Error
           content:
@@ -2650,6 +2817,88 @@ components:
       - kwh
       - kwhPer100Km
       - costs
+    Geofence:
+      title: Geofence
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        fleetId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        kind:
+          enum:
+          - circle
+          - polygon
+        centerLat:
+          anyOf:
+          - type: number
+          - type: 'null'
+        centerLon:
+          anyOf:
+          - type: number
+          - type: 'null'
+        radiusM:
+          anyOf:
+          - type: integer
+          - type: 'null'
+        points:
+          anyOf:
+          - type: array
+            items:
+              type: array
+              minItems: 2
+              maxItems: 2
+              prefixItems:
+              - type: number
+              - type: number
+              items: false
+          - type: 'null'
+        vehicleIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        appliesToAllVehicles:
+          type: boolean
+        alertOnEnter:
+          type: boolean
+        alertOnExit:
+          type: boolean
+        createdAt:
+          type: string
+      required:
+      - id
+      - fleetId
+      - name
+      - kind
+      - centerLat
+      - centerLon
+      - radiusM
+      - points
+      - vehicleIds
+      - appliesToAllVehicles
+      - alertOnEnter
+      - alertOnExit
+      - createdAt
+    GeofenceList:
+      title: GeofenceList
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Geofence'
+        next:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - next
     Health:
       title: Health
       type: object
@@ -2944,6 +3193,75 @@ components:
       - litres
       - odometerKm
       - vehicleId
+    NewGeofenceRequest:
+      type: object
+      description: A circle uses the center and radius, and a polygon uses the points.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        kind:
+          enum:
+          - circle
+          - polygon
+          type: string
+          description: |-
+            * `circle` - circle
+            * `polygon` - polygon
+          x-spec-enum-id: ade7edba11fec469
+        centerLat:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 90
+          minimum: -90
+        centerLon:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusM:
+          type:
+          - integer
+          - 'null'
+          maximum: 50000
+          minimum: 50
+        points:
+          type:
+          - array
+          - 'null'
+          items:
+            type: array
+            items:
+              type: number
+              format: double
+            maxItems: 2
+            minItems: 2
+          description: 3 to 50 pairs of [latitude, longitude]
+        vehicleIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10000
+        appliesToAllVehicles:
+          type: boolean
+          description: 'If absent: false with `vehicleIds`, else true or unchanged.'
+        alertOnEnter:
+          type: boolean
+        alertOnExit:
+          type: boolean
+        fleetId:
+          type: string
+          format: uuid
+      required:
+      - fleetId
+      - kind
+      - name
     NewPlanRequest:
       type: object
       description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
@@ -3183,6 +3501,68 @@ components:
         hasMissedFill:
           type: boolean
           description: Defaults to false.
+    PatchedGeofenceSettingsRequest:
+      type: object
+      description: A circle uses the center and radius, and a polygon uses the points.
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        kind:
+          enum:
+          - circle
+          - polygon
+          type: string
+          description: |-
+            * `circle` - circle
+            * `polygon` - polygon
+          x-spec-enum-id: ade7edba11fec469
+        centerLat:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 90
+          minimum: -90
+        centerLon:
+          type:
+          - number
+          - 'null'
+          format: double
+          maximum: 180
+          minimum: -180
+        radiusM:
+          type:
+          - integer
+          - 'null'
+          maximum: 50000
+          minimum: 50
+        points:
+          type:
+          - array
+          - 'null'
+          items:
+            type: array
+            items:
+              type: number
+              format: double
+            maxItems: 2
+            minItems: 2
+          description: 3 to 50 pairs of [latitude, longitude]
+        vehicleIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 10000
+        appliesToAllVehicles:
+          type: boolean
+          description: 'If absent: false with `vehicleIds`, else true or unchanged.'
+        alertOnEnter:
+          type: boolean
+        alertOnExit:
+          type: boolean
     PatchedNotificationPreferencesRequest:
       type: object
       properties:
@@ -3375,6 +3755,38 @@ components:
       required:
       - device_id
       - location
+    Place:
+      title: Place
+      type: object
+      properties:
+        name:
+          type: string
+        area:
+          type: string
+        lat:
+          type: number
+        lon:
+          type: number
+      required:
+      - name
+      - area
+      - lat
+      - lon
+    PlaceList:
+      title: PlaceList
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Place'
+        next:
+          anyOf:
+          - type: string
+          - type: 'null'
+      required:
+      - results
+      - next
     Position:
       title: Position
       type: object

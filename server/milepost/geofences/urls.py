@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from milepost.geofences import views
+
+urlpatterns = [
+    path("geofences", views.GeofenceListView.as_view()),
+    path("geofences/<uuid:geofence_id>", views.GeofenceView.as_view()),
+]

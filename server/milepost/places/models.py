@@ -34,15 +34,19 @@ class Street(models.Model):
 
     # A hash of the region, name and town, so that an import needs no lookup table in memory.
     id = models.BigIntegerField(primary_key=True)
-    region = models.ForeignKey(Region, on_delete=models.DO_NOTHING, related_name="+")
+    region = models.ForeignKey(Region, on_delete=models.CASCADE, related_name="+")
     name = models.CharField()
-    town_name = models.CharField()
+    # "Logan Square, Illinois, United States".
+    area = models.CharField()
     country_code = models.CharField()
     lat = models.FloatField()
     lon = models.FloatField()
-    search_text = models.CharField()
+    # Normalized words. A match needs at least one of the name, which has the weight A.
+    name_words = models.CharField()
+    town_words = models.CharField()
     search_vector = models.GeneratedField(
-        expression=SearchVector("search_text", config="simple"),
+        expression=SearchVector("name_words", config="simple", weight="A")
+        + SearchVector("town_words", config="simple"),
         output_field=SearchVectorField(),
         db_persist=True,
     )

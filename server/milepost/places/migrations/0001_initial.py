@@ -66,17 +66,25 @@ class Migration(migrations.Migration):
             fields=[
                 ("id", models.BigIntegerField(primary_key=True, serialize=False)),
                 ("name", models.CharField()),
-                ("town_name", models.CharField()),
+                ("area", models.CharField()),
                 ("country_code", models.CharField()),
                 ("lat", models.FloatField()),
                 ("lon", models.FloatField()),
-                ("search_text", models.CharField()),
+                ("name_words", models.CharField()),
+                ("town_words", models.CharField()),
                 (
                     "search_vector",
                     models.GeneratedField(
                         db_persist=True,
-                        expression=django.contrib.postgres.search.SearchVector(
-                            "search_text", config="simple"
+                        expression=django.contrib.postgres.search.CombinedSearchVector(
+                            django.contrib.postgres.search.SearchVector(
+                                "name_words", config="simple", weight="A"
+                            ),
+                            "||",
+                            django.contrib.postgres.search.SearchVector(
+                                "town_words", config="simple"
+                            ),
+                            django.contrib.postgres.search.SearchConfig("simple"),
                         ),
                         output_field=django.contrib.postgres.search.SearchVectorField(),
                     ),
@@ -84,7 +92,7 @@ class Migration(migrations.Migration):
                 (
                     "region",
                     models.ForeignKey(
-                        on_delete=django.db.models.deletion.DO_NOTHING,
+                        on_delete=django.db.models.deletion.CASCADE,
                         related_name="+",
                         to="places.region",
                     ),
