@@ -1,12 +1,12 @@
 """Converts one cell's text. A `CellError` is worded for the user."""
 
 import re
+from collections.abc import Iterable
 
 from milepost.vehicles.models import FuelType
 
 # Spaces of any width and apostrophes group thousands and are never a decimal mark.
 GROUPING_REGEX = re.compile(r"(?<=\d)[\s'’](?=\d{3})")
-AMBIGUOUS_NUMBER_REGEX = re.compile(r"[1-9]\d{0,2}[.,]\d{3}")
 DECIMAL_POINT_REGEX = re.compile(r"-?(\d+|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d+)?", re.ASCII)
 DECIMAL_COMMA_REGEX = re.compile(r"-?(\d+|[1-9]\d{0,2}(\.\d{3})+)(,\d+)?", re.ASCII)
 # Without a decimal mark or a plus sign, text such as 12E4 can be a hexadecimal ID.
@@ -24,18 +24,41 @@ def quote_cell(text: str) -> str:
     return f"“{text[:MAX_QUOTED_LENGTH]}…”" if len(text) > MAX_QUOTED_LENGTH else f"“{text}”"
 
 
-def parse_number(text: str) -> float:
+def list_interpretations(text: str) -> dict[str, float]:
+    """Return the value of `text` by each decimal mark with which it is a number."""
     digits = GROUPING_REGEX.sub("", text)
-    if AMBIGUOUS_NUMBER_REGEX.fullmatch(digits):
-        raise CellError(
-            f"{quote_cell(text)} could be a whole number or a decimal. Write "
-            f"{re.sub('[.,]', '', digits)} without a thousands separator, or use fewer decimals."
-        )
+    values_by_mark = {}
     if DECIMAL_POINT_REGEX.fullmatch(digits):
-        return float(digits.replace(",", ""))
+        values_by_mark["."] = float(digits.replace(",", ""))
     if DECIMAL_COMMA_REGEX.fullmatch(digits):
-        return float(digits.replace(".", "").replace(",", "."))
-    raise CellError(f"{quote_cell(text)} is not a number. Write it in digits, without a unit.")
+        values_by_mark[","] = float(digits.replace(".", "").replace(",", "."))
+    return values_by_mark
+
+
+def find_decimal_mark(texts: Iterable[str]) -> str | None:
+    """Return the decimal mark that the unambiguous numbers among `texts` agree on."""
+    marks = {
+        mark
+        for values_by_mark in map(list_interpretations, texts)
+        for mark in values_by_mark
+        if len(values_by_mark) == 1
+    }
+    return marks.pop() if len(marks) == 1 else None
+
+
+def parse_number(text: str, decimal_mark: str | None = None) -> float:
+    values_by_mark = list_interpretations(text)
+    if decimal_mark in values_by_mark:
+        return values_by_mark[decimal_mark]
+    values = set(values_by_mark.values())
+    if not values:
+        raise CellError(f"{quote_cell(text)} is not a number. Write it in digits, without a unit.")
+    if len(values) > 1:
+        raise CellError(
+            f"{quote_cell(text)} could be a whole number or a decimal. Write {max(values):.0f} "
+            "without a thousands separator, or use fewer decimals."
+        )
+    return values.pop()
 
 
 def parse_device_id(text: str) -> str:

@@ -99,7 +99,7 @@ def test_file_with_an_invalid_row_cannot_be_confirmed(upload_file, list_uploads)
 @pytest.mark.parametrize(
     ("row", "expected_column", "expected_message"),
     [
-        ("Van,,T9,80", "plate", "This field is required."),
+        ("Van,,T9,80", "plate", "This cell is empty."),
         ("Van,1234567890123456,T9,80", "plate", "Use at most 15 characters."),
         ("Van,IL 9,T1,80", "deviceId", "Row 2 has the same device ID."),
         ("Van,IL 9,T 9,80", "deviceId", "Use 1–64 letters, digits"),
@@ -107,7 +107,6 @@ def test_file_with_an_invalid_row_cannot_be_confirmed(upload_file, list_uploads)
         ("Van,IL 9,8.6E+14,80", "deviceId", "turned this ID into the number 8.6E+14"),
         ("Van,IL 9,T9,300", "speedLimitKmh", "Enter a number from 10 to 250."),
         ("Van,IL 9,T9,fast", "speedLimitKmh", "“fast” is not a number."),
-        ('Van,IL 9,T9,80,"52,318"', "odometerKm", "Write 52318 without a thousands separator"),
         ("Van,IL 9,T9,80,0,coal", "fuelType", "“coal” is not petrol, diesel, electric or other."),
         ("Van, big,IL 9,T9,80,0,diesel", None, "more cells than there are headings"),
         ('"Van,IL 9,T9,80\nBus,IL 8,T8,80', "name", "close its quotation mark"),
@@ -118,6 +117,18 @@ def test_row_error_names_its_column_and_cause(upload_file, row, expected_column,
 
     assert error["column"] == expected_column
     assert expected_message in error["message"]
+
+
+def test_ambiguous_number_is_a_row_error(upload_file):
+    error = upload_file(f'{HEADER}Van,IL 9,T9,80,"52,318"').json()["rows"][0]["errors"][0]
+
+    assert "Write 52318 without a thousands separator" in error["message"]
+
+
+def test_other_numbers_of_the_file_resolve_an_ambiguous_one(upload_file):
+    preview = upload_file(f'{FILE}Van,IL 9,T9,80,"52,318"').json()
+
+    assert preview["rows"][2]["odometerKm"] == 52_318
 
 
 def test_device_id_of_another_fleet_is_a_row_error(upload_file):
