@@ -39,12 +39,15 @@ def get_mpg_gallon(units: Units) -> VolumeUnit:
     return VolumeUnit.IMPERIAL_GALLON if units.volume == VolumeUnit.LITRE else units.volume
 
 
-def convert_consumption(per_100_km: float | None, units: Units, unit_size: float) -> float | None:
-    """With mpg selected, return miles per `unit_size` litres or kWh."""
-    if per_100_km is None:
+def convert_fuel_consumption(litres_per_100_km: float | None, units: Units) -> float | None:
+    if litres_per_100_km is None:
         return None
-    is_mpg = units.consumption == ConsumptionUnit.MPG
-    return round(MILES_PER_100_KM * unit_size / per_100_km if is_mpg else per_100_km, 1)
+    mpg = MILES_PER_100_KM * LITRES_PER_VOLUME_UNIT[get_mpg_gallon(units)] / litres_per_100_km
+    return round(mpg if units.consumption == ConsumptionUnit.MPG else litres_per_100_km, 1)
+
+
+def convert_rate(per_km: float | None, units: Units, digit_count: int) -> float | None:
+    return None if per_km is None else round(per_km * units.km_per_distance_unit, digit_count)
 
 
 def build_activity_table(report: ActivityReport, units: Units) -> Table:
@@ -79,22 +82,19 @@ def build_fuel_table(report: FuelReport, units: Units) -> Table:
     """The kWh columns appear with an electric vehicle, and each currency has two columns."""
     has_electric = any(row.is_electric for row in report.rows)
     currencies = [cost.currency for cost in report.totals.costs]
-    litres_per_gallon = LITRES_PER_VOLUME_UNIT[get_mpg_gallon(units)]
 
     def list_cells(totals: FuelTotals) -> list[Cell]:
         cells: list[Cell] = [
             totals.fill_count,
             convert_distance(totals.distance_km, units),
             round(totals.litres / LITRES_PER_VOLUME_UNIT[units.volume], 3),
-            convert_consumption(totals.litres_per_100_km, units, litres_per_gallon),
+            convert_fuel_consumption(totals.litres_per_100_km, units),
         ]
         if has_electric:
-            cells += [round(totals.kwh, 3), convert_consumption(totals.kwh_per_100_km, units, 1)]
+            cells += [round(totals.kwh, 3), convert_rate(totals.kwh_per_100_km, units, 1)]
         costs = {cost.currency: cost for cost in totals.costs}
         for cost in map(costs.get, currencies):
-            per_km = cost.cost_per_km if cost else None
-            per_unit = None if per_km is None else round(per_km * units.km_per_distance_unit, 3)
-            cells += [cost.cost if cost else None, per_unit]
+            cells += [cost.cost, convert_rate(cost.cost_per_km, units, 3)] if cost else [None, None]
         return cells
 
     is_mpg = units.consumption == ConsumptionUnit.MPG
@@ -105,7 +105,7 @@ def build_fuel_table(report: FuelReport, units: Units) -> Table:
         f"Consumption ({'mpg' if is_mpg else 'L/100 km'})",
     ]
     if has_electric:
-        header += ["Energy (kWh)", f"Consumption ({'mi/kWh' if is_mpg else 'kWh/100 km'})"]
+        header += ["Energy (kWh)", f"Consumption (kWh/100 {units.distance})"]
     for currency in currencies:
         header += [f"Cost ({currency})", f"Cost per {units.distance} ({currency})"]
     return [
