@@ -21,17 +21,21 @@ function readSourceTiles() {
   );
 }
 
-function indexLayer(sourceTiles: Map<string, Buffer>, layerName: string) {
+export function readLayerFeatures(layerName: string): Feature[] {
   const features: Feature[] = [];
-  for (const [key, bytes] of sourceTiles) {
+  for (const [key, bytes] of readSourceTiles()) {
     const [zoom = 0, x = 0, y = 0] = key.split('-').map(Number);
     const layer = new VectorTile(new PbfReader(bytes)).layers[layerName];
     for (let index = 0; layer && index < layer.length; index++) {
       features.push(layer.feature(index).toGeoJSON(x, y, zoom));
     }
   }
+  return features;
+}
+
+function indexLayer(layerName: string) {
   return new GeoJSONVT(
-    { type: 'FeatureCollection', features },
+    { type: 'FeatureCollection', features: readLayerFeatures(layerName) },
     { maxZoom: SOURCE_ZOOM },
   );
 }
@@ -40,7 +44,7 @@ function indexLayer(sourceTiles: Map<string, Buffer>, layerName: string) {
 export function createTileReader() {
   const sourceTiles = readSourceTiles();
   const layerIndexes = LAYER_NAMES.map(
-    name => [name, indexLayer(sourceTiles, name)] as const,
+    name => [name, indexLayer(name)] as const,
   );
 
   return function readTile(zoom: number, x: number, y: number): Uint8Array {
