@@ -1,8 +1,5 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-import { VectorTile } from '@mapbox/vector-tile';
 import type { Feature, Position } from 'geojson';
-import { PbfReader } from 'pbf';
+import { readLayerFeatures } from '../basemap/tiles';
 import type { Coordinate } from './sites';
 
 type Street = { name: string; line: Coordinate[] };
@@ -14,20 +11,6 @@ const HOUSE_NUMBER_STEP = 40;
 // Houses are generated only where the demo vehicles drive, to keep the import short.
 const HOUSE_AREA = { south: 41.86, north: 41.96, west: -87.73, east: -87.61 };
 
-function readLabels(): Feature[] {
-  const directory = 'node_modules/@mapbox/mvt-fixtures/real-world/chicago';
-  return readdirSync(directory).flatMap(fileName => {
-    const [zoom = 0, x = 0, y = 0] = fileName.split(/[-.]/).map(Number);
-    const bytes = readFileSync(path.join(directory, fileName));
-    const layer = new VectorTile(new PbfReader(bytes)).layers.road_label;
-    return layer
-      ? Array.from({ length: layer.length }, (_, index) =>
-          layer.feature(index).toGeoJSON(x, y, zoom),
-        )
-      : [];
-  });
-}
-
 function listLines({ geometry }: Feature): Position[][] {
   if (geometry.type === 'LineString') {
     return [geometry.coordinates];
@@ -36,7 +19,7 @@ function listLines({ geometry }: Feature): Position[][] {
 }
 
 function readStreets(): Street[] {
-  return readLabels().flatMap(feature => {
+  return readLayerFeatures('road_label').flatMap(feature => {
     const name: unknown = feature.properties?.name;
     return typeof name === 'string'
       ? listLines(feature).map(line => ({
