@@ -1,27 +1,31 @@
-import { createApi, type Schemas } from './api';
+import type { operations } from '../../src/api/schema';
+import { createApi } from './api';
 import { waitUntil } from './waitUntil';
 
-export type Fix = Schemas['TrackerFixRequest'];
+export type Fix = Exclude<
+  NonNullable<
+    operations['ingestCreate']['requestBody']
+  >['content']['application/json'],
+  unknown[]
+>;
 
 const MAX_FIXES_PER_REQUEST = 1000;
 const EVALUATION_TIMEOUT_MS = 300_000;
 
-/** Posts the fixes in order, and throws if the server rejects one. */
+/** Posts the fixes in order, and returns the codes of those that the server rejects. */
 export async function sendFixes(
   serverUrl: string,
   ingestKey: string,
   fixes: Fix[],
 ) {
   const api = createApi(serverUrl, ingestKey);
+  const rejectionCodes = [];
   for (let start = 0; start < fixes.length; start += MAX_FIXES_PER_REQUEST) {
-    const batch = fixes.slice(start, start + MAX_FIXES_PER_REQUEST);
-    // The OpenAPI file declares the single-fix body only.
-    const body = batch as unknown as Fix;
+    const body = fixes.slice(start, start + MAX_FIXES_PER_REQUEST);
     const { rejections } = await api.post('/ingest', { body });
-    if (rejections.length > 0) {
-      throw new Error(`/ingest rejected ${JSON.stringify(rejections)}`);
-    }
+    rejectionCodes.push(...rejections.map(({ code }) => code));
   }
+  return rejectionCodes;
 }
 
 /** Resolves once every fix that was stored before this call is evaluated. */

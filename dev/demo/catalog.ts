@@ -1,7 +1,8 @@
 import type { Schemas } from '../client/api';
 import type { BASES } from './sites';
 
-export const KM_PER_MILE = 1.609344;
+const KM_PER_MILE = 1.609344;
+const SPEED_LIMIT_MPH = 40;
 
 export const FLEET = {
   name: 'Lakeside Couriers',
@@ -25,7 +26,7 @@ type CatalogRow = readonly [
   shift: Shift,
 ];
 
-export const CATALOG = [
+const CATALOG = [
   ['Van 12', 'IL 48213', 'diesel', 50_900, 'westTownDepot', -3],
   ['Truck 3', 'IL 77120', 'diesel', 112_400, 'northYard', -2],
   ['Van 7', 'IL 30958', 'petrol', 68_750, 'westTownDepot', -4],
@@ -41,3 +42,35 @@ export const CATALOG = [
 ] as const satisfies CatalogRow[];
 
 export type VehicleName = (typeof CATALOG)[number][0];
+
+export type VehicleProfile = Omit<Schemas['NewVehicleRequest'], 'fleetId'> & {
+  odometerKm: number;
+  /** Undefined for a vehicle beyond the catalog, which parks at a customer and has no history. */
+  base?: keyof typeof BASES;
+  shift: Shift;
+};
+
+export function getVehicleProfiles(count: number): VehicleProfile[] {
+  return Array.from({ length: count }, (_, index) => {
+    const [name, plate, fuelType, odometerMiles, base, shift] = CATALOG[
+      index
+    ] ?? [
+      `Van ${index + 1}`,
+      `IL ${100_000 + index}`,
+      'diesel',
+      20_000 + index,
+      undefined,
+      index % 24,
+    ];
+    return {
+      name,
+      plate,
+      fuelType,
+      base,
+      shift,
+      deviceId: `DEMO-${plate.replace('IL ', '')}`,
+      speedLimitKmh: SPEED_LIMIT_MPH * KM_PER_MILE,
+      odometerKm: odometerMiles * KM_PER_MILE,
+    };
+  });
+}

@@ -21,7 +21,9 @@ async function runDemo() {
   console.log(`Mailbox  ${stack.mailboxUrl}`);
   console.log(`Owner    ${DEMO_OWNER.email} / ${DEMO_OWNER.password}`);
   console.log(`Member   ${DEMO_MEMBER.email} / ${DEMO_MEMBER.password}`);
+  console.log('Vehicles appear on the map as their history loads.');
   await startDemo(stack, parseDemoOptions(...process.argv.slice(2)));
+  console.log('The demo fleet is up to date, and the feeder is running.');
 }
 
 runDemo().catch(exitWithError);

@@ -24,11 +24,12 @@ export function getPythonPath(): string {
 export async function runManagementCommand(
   stack: Stack,
   commandArguments: string[],
+  variables: Record<string, string> = {},
 ): Promise<string> {
   const { stdout } = await promisify(execFile)(
     getPythonPath(),
     ['manage.py', ...commandArguments],
-    { cwd: SERVER_DIRECTORY, env: stack.variables },
+    { cwd: SERVER_DIRECTORY, env: { ...stack.variables, ...variables } },
   );
   return stdout;
 }

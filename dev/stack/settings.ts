@@ -57,6 +57,8 @@ function buildStack(
       EXTRA_ALLOWED_HOSTS: `localhost,${LOOPBACK_HOST}`,
       EMAIL_URL: `smtp://${LOOPBACK_HOST}:${smtpPort}`,
       MEDIA_ROOT: path.join(cacheDirectory, 'media'),
+      // React Native's tools need a CommonJS package, which Vite warns about.
+      VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true',
     },
   };
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
 import { signUp, type Account } from '../../dev/client/accounts';
 import type { Schemas } from '../../dev/client/api';
 import {
@@ -80,7 +81,7 @@ export async function postFixes(
   fixes: Partial<Fix>[],
 ) {
   const firstTime = Date.now() - (fixes.length - 1) * FIX_INTERVAL_MS;
-  await sendFixes(
+  const rejectionCodes = await sendFixes(
     stack.url,
     vehicle.ingestKey,
     fixes.map((fix, index) => ({
@@ -93,5 +94,6 @@ export async function postFixes(
       ...fix,
     })),
   );
+  expect(rejectionCodes, 'rejected fixes').toEqual([]);
   await waitForEvaluation(stack.url);
 }
