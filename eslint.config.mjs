@@ -11,7 +11,7 @@ const DEV_IMPORTS = {
 };
 const PLATFORM_IMPORTS = {
   group: ['**/platform/native/**', '**/platform/web/**'],
-  message: 'Shared code reaches an adapter through usePlatform().',
+  message: 'Shared code reaches an adapter through getPlatform().',
 };
 
 export default defineConfig(

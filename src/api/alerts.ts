@@ -1,0 +1,3 @@
+export function useUnacknowledgedCount(): number {
+  return 0;
+}

@@ -1,0 +1,5 @@
+export function useUnsyncedEditCount(): number {
+  return 0;
+}
+
+export function useOfflineQueueSync(): void {}

@@ -1,0 +1,73 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { create } from 'zustand';
+import { spacing } from '../theme';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** True by default. */
+  isDestructive?: boolean;
+}
+
+const usePendingConfirmation = create<
+  (Confirmation & { resolve(isConfirmed: boolean): void }) | null
+>(() => null);
+
+/** Asks before an action. Close any other sheet first: iOS presents one at a time. */
+export function confirmAction(confirmation: Confirmation): Promise<boolean> {
+  usePendingConfirmation.getState()?.resolve(false);
+  return new Promise(resolve =>
+    usePendingConfirmation.setState({ ...confirmation, resolve }, true),
+  );
+}
+
+export function ConfirmationHost() {
+  const { t } = useTranslation();
+  const pending = usePendingConfirmation();
+  useEffect(() => () => usePendingConfirmation.setState(null, true), []);
+  if (!pending) {
+    return null;
+  }
+  const {
+    title,
+    message,
+    confirmLabel,
+    cancelLabel,
+    isDestructive = true,
+    resolve,
+  } = pending;
+
+  function submitAnswer(isConfirmed: boolean) {
+    usePendingConfirmation.setState(null, true);
+    resolve(isConfirmed);
+  }
+
+  return (
+    <Sheet title={title} onClose={() => submitAnswer(false)}>
+      <Text color="textMuted" style={styles.message}>
+        {message}
+      </Text>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={() => submitAnswer(true)}
+      />
+      <Button
+        label={cancelLabel ?? t('actions.cancel')}
+        variant="secondary"
+        onPress={() => submitAnswer(false)}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: spacing.xs, marginBottom: spacing.sm },
+});

@@ -1,0 +1,23 @@
+export const auth = {
+  tagline: 'Every vehicle, live on one map.',
+  email: 'E-mail',
+  emailPlaceholder: 'you@example.com',
+  password: 'Password',
+  passwordHint: 'At least 8 characters, and hard to guess.',
+  signIn: 'Sign in',
+  signInPrompt: 'Already have an account?',
+  signUp: 'Create account',
+  signUpPrompt: 'New to Milepost?',
+  signUpLink: 'Create an account',
+  signUpTitle: 'Get started',
+  signUpSubtitle: 'For two cars or two thousand trucks.',
+  server: {
+    title: 'Your Milepost server',
+    choose: 'Choose your server',
+    label: 'Server address',
+    hint: 'The address where you open Milepost in a browser.',
+    placeholder: 'fleet.example.com',
+    invalid: 'Enter an address such as fleet.example.com.',
+    insecure: 'The address must start with https://.',
+  },
+};

@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { AlertsScreen } from '../screens/alerts/AlertsScreen';
+import { LiveMapScreen } from '../screens/liveMap/LiveMapScreen';
+import { MoreScreen } from '../screens/more/MoreScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { VehiclesScreen } from '../screens/vehicles/VehiclesScreen';
+import { useIsWide } from '../theme';
+import type { TabParams } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+/** In a browser, an inactive tab would otherwise stay in the keyboard's tab order. */
+function TabScene({ children }: { children: ReactNode }) {
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View style={[styles.scene, isHidden && styles.hidden]}>{children}</View>
+  );
+}
+
+export function TabNavigator() {
+  const isWide = useIsWide();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={({ state }) =>
+        !isWide && (
+          <TabBar activeName={state.routeNames[state.index] ?? 'Map'} />
+        )
+      }
+    >
+      <Tab.Screen name="Map" component={LiveMapScreen} />
+      <Tab.Screen name="Vehicles" component={VehiclesScreen} />
+      <Tab.Screen name="Alerts" component={AlertsScreen} />
+      <Tab.Screen name="Reports" component={ReportsScreen} />
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,5 @@
+export type AccountRoutes = {
+  Account: undefined;
+};
+
+export const accountRoutes = {};

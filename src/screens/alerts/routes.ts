@@ -1,0 +1,5 @@
+export type AlertsRoutes = {
+  Alert: { alertId: string };
+};
+
+export const alertsRoutes = {};

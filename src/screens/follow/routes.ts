@@ -1,0 +1,5 @@
+export type FollowRoutes = {
+  Follow: { vehicleId: string };
+};
+
+export const followRoutes = {};

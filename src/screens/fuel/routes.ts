@@ -1,0 +1,6 @@
+export type FuelRoutes = {
+  FuelLog: { vehicleId: string };
+  FuelEntry: { vehicleId: string; entryId?: string };
+};
+
+export const fuelRoutes = {};

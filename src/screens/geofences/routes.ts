@@ -1,0 +1,5 @@
+export type GeofencesRoutes = {
+  Geofences: undefined;
+};
+
+export const geofencesRoutes = {};

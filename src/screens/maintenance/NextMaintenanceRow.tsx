@@ -1,0 +1,5 @@
+import type { ComponentType } from 'react';
+import type { Vehicle } from '../../api/types';
+
+export const NextMaintenanceRow: ComponentType<{ vehicle: Vehicle }> = () =>
+  null;

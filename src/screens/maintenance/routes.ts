@@ -1,0 +1,5 @@
+export type MaintenanceRoutes = {
+  Maintenance: { vehicleId: string };
+};
+
+export const maintenanceRoutes = {};

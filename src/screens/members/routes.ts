@@ -1,0 +1,5 @@
+export type MembersRoutes = {
+  Members: undefined;
+};
+
+export const membersRoutes = {};

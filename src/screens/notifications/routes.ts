@@ -1,0 +1,5 @@
+export type NotificationsRoutes = {
+  NotificationSettings: undefined;
+};
+
+export const notificationsRoutes = {};

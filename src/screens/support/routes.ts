@@ -1,0 +1,5 @@
+export type SupportRoutes = {
+  Support: undefined;
+};
+
+export const supportRoutes = {};

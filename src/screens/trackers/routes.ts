@@ -1,0 +1,5 @@
+export type TrackersRoutes = {
+  ConnectTracker: { vehicleId: string };
+};
+
+export const trackersRoutes = {};

@@ -1,0 +1,5 @@
+export type VehicleImportRoutes = {
+  VehicleImport: undefined;
+};
+
+export const vehicleImportRoutes = {};
