@@ -62,13 +62,13 @@ export function getMapFeatures(): MapFeatures['features'] {
     .flatMap(overlay => overlay.props.features.features);
 }
 
-/** Returns the props of the marker that contains `accessibilityLabel`. */
-export function getMarkerProps(accessibilityLabel: string): MapMarkerProps {
+/** Returns the props of the marker that is named `label`. */
+export function getMarkerProps(label: string): MapMarkerProps {
   const marker = screen
     .UNSAFE_getAllByType(FakeMarker)
-    .find(node => node.findAllByProps({ accessibilityLabel }).length > 0);
+    .find(node => node.findAllByProps({ 'aria-label': label }).length > 0);
   if (!marker) {
-    throw new Error(`No marker has the label "${accessibilityLabel}".`);
+    throw new Error(`No marker has the label "${label}".`);
   }
   return marker.props as MapMarkerProps;
 }

@@ -42,6 +42,8 @@ export function MapLibreMarker({
     if (!map) {
       return;
     }
+    // The children of a fixed marker choose which of their parts take presses.
+    marker.getElement().style.pointerEvents = isDraggable ? 'auto' : 'none';
     marker.setDraggable(isDraggable).addTo(map);
     const subscriptions = [
       marker.on('dragstart', () => reportDrag('onStart')),

@@ -1,0 +1,152 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, spacing } from '../../../theme';
+import { OfflineBanner } from '../../Banner';
+import { MapPaddingContext } from '../MapPaddingContext';
+import {
+  SheetBackground,
+  SheetHandle,
+  SheetHandleContext,
+} from './SheetHandle';
+import { StatusBarScrim } from './StatusBarScrim';
+import type { MapScreenLayoutProps } from './types';
+
+const SNAP_INDEXES = { collapsed: 0, resting: 1, expanded: 2 };
+const COLLAPSED_HEIGHT = 72;
+const DEFAULT_RESTING_RATIO = 0.38;
+const MAX_RESTING_RATIO = 0.58;
+
+export function SheetLayout({
+  ref,
+  map,
+  topControls,
+  header,
+  mapButtons,
+  sheetHeight,
+  isTab,
+  children,
+}: MapScreenLayoutProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const sheetRef = useRef<BottomSheet>(null);
+  const [snapIndex, setSnapIndex] = useState(SNAP_INDEXES.resting);
+  const [controlsHeight, setControlsHeight] = useState(0);
+  /** The sheet's top edge, measured from the top of the screen. */
+  const sheetPosition = useSharedValue(windowHeight);
+
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const collapsedHeight = COLLAPSED_HEIGHT + bottomInset;
+  const restingHeight =
+    Math.min(
+      sheetHeight ?? windowHeight * DEFAULT_RESTING_RATIO,
+      windowHeight * MAX_RESTING_RATIO,
+    ) + bottomInset;
+  const snapPoints = useMemo(
+    () => [collapsedHeight, restingHeight, '100%'],
+    [collapsedHeight, restingHeight],
+  );
+  const top = insets.top + controlsHeight;
+  const bottom =
+    snapIndex === SNAP_INDEXES.collapsed ? collapsedHeight : restingHeight;
+  const padding = useMemo(
+    () => ({ top, bottom, left: insets.left, right: insets.right }),
+    [top, bottom, insets.left, insets.right],
+  );
+
+  const restSheet = () => sheetRef.current?.snapToIndex(SNAP_INDEXES.resting);
+  const expandSheet = () =>
+    sheetRef.current?.snapToIndex(SNAP_INDEXES.expanded);
+  useImperativeHandle(ref, () => ({ restSheet, expandSheet }));
+  const isExpanded = snapIndex === SNAP_INDEXES.expanded;
+  const toggleSheet =
+    snapIndex === SNAP_INDEXES.resting ? expandSheet : restSheet;
+
+  const buttonAreaStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: sheetPosition.get() - windowHeight }],
+  }));
+  // The sheet is always as tall as when expanded. This keeps its content on screen.
+  const contentStyle = useAnimatedStyle(() => ({
+    paddingBottom: Math.max(sheetPosition.get() - top, 0) + bottomInset,
+  }));
+  const sideInsets = { marginLeft: insets.left, marginRight: insets.right };
+
+  return (
+    <View style={styles.screen}>
+      <MapPaddingContext value={padding}>{map}</MapPaddingContext>
+      <StatusBarScrim height={insets.top} />
+      {!isExpanded && (
+        <Animated.View
+          style={[
+            styles.buttonArea,
+            { height: windowHeight, right: insets.right },
+            buttonAreaStyle,
+          ]}
+        >
+          {mapButtons}
+        </Animated.View>
+      )}
+      <View
+        style={[styles.controls, sideInsets, { top: insets.top }]}
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.height > 0 && setControlsHeight(layout.height)
+        }
+      >
+        {topControls}
+        <OfflineBanner />
+      </View>
+      <SheetHandleContext value={{ header, isExpanded, toggleSheet }}>
+        <BottomSheet
+          ref={sheetRef}
+          index={SNAP_INDEXES.resting}
+          snapPoints={snapPoints}
+          topInset={top}
+          animatedPosition={sheetPosition}
+          animateOnMount={false}
+          enableDynamicSizing={false}
+          // Lists scroll at every height, so that they can be read beside the map.
+          enableContentPanningGesture={false}
+          keyboardBehavior="extend"
+          keyboardBlurBehavior="restore"
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          handleComponent={SheetHandle}
+          backgroundComponent={SheetBackground}
+          onChange={setSnapIndex}
+        >
+          <Animated.View style={[styles.content, sideInsets, contentStyle]}>
+            {children}
+          </Animated.View>
+        </BottomSheet>
+      </SheetHandleContext>
+    </View>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
+  controls: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    gap: spacing.sm,
+    padding: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  buttonArea: {
+    position: 'absolute',
+    top: 0,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  content: { flex: 1 },
+}));
