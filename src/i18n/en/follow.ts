@@ -1,1 +1,7 @@
-export const follow = {};
+export const follow = {
+  title: 'Follow live',
+  recentre: 'Recentre',
+  speed: 'Speed',
+  limit: 'Limit',
+  today: 'Today',
+};

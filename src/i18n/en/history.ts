@@ -1,1 +1,42 @@
-export const history = {};
+export const history = {
+  title: 'History',
+  range: {
+    title: 'Dates',
+    previous: 'Earlier',
+    next: 'Later',
+    change: '{{range}}, change dates',
+    changeVehicle: '{{name}}, change vehicle',
+    vehicle: 'Vehicle',
+    lastDays: 'Last {{count}} days',
+  },
+  totals: { distance: 'Distance', driving: 'Driving', stops: 'Stops' },
+  playback: {
+    play: 'Play',
+    pause: 'Pause',
+    slider: 'Playback position',
+    rate: '{{rate}}×',
+    changeRate: 'Playback speed {{rate}}×',
+    limit: 'Limit {{speed}}',
+    marker: 'Vehicle during playback',
+  },
+  route: {
+    start: 'Start',
+    end: 'End',
+    stop: 'Stop {{number}}',
+    fit: 'Show the whole route',
+  },
+  timeline: {
+    trip: '{{start}} → {{end}}',
+    tripInProgress: 'On the way from {{start}}',
+    period: '{{start}} – {{end}}',
+    topSpeed: 'top speed {{speed}}',
+    engineRunning: 'engine running',
+    parked: 'parked',
+    gap: 'No signal',
+    unknownAddress: 'Unnamed place',
+    since: { idle: 'Idle since {{time}}', parked: 'Parked since {{time}}' },
+  },
+  emptyTitle: 'No trips',
+  emptyMessage: 'Nothing was recorded for these dates.',
+  chooseDates: 'Choose other dates',
+};

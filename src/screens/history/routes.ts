@@ -1,5 +1,15 @@
+import type { RouteDefinitions } from '../../navigation/routeDefinitions';
+import { HistoryScreen } from './HistoryScreen';
+
 export type HistoryRoutes = {
+  /** `from` and `to` are inclusive local dates. The default is today. */
   History: { vehicleId: string; from?: string; to?: string };
 };
 
-export const historyRoutes = {};
+export const historyRoutes: RouteDefinitions<HistoryRoutes> = {
+  History: {
+    path: 'vehicles/:vehicleId/history',
+    access: 'fleet',
+    component: HistoryScreen,
+  },
+};

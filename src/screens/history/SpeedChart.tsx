@@ -1,0 +1,95 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line, Path } from 'react-native-svg';
+import { Text } from '../../components';
+import { spacing, typeScale, useTheme } from '../../theme';
+import { useFormat } from '../../utils/format';
+import { getSpeedProfile, type PlaybackTrack } from './playbackTrack';
+
+const SAMPLE_COUNT = 90;
+const HEIGHT = 52;
+const STROKE_WIDTH = 1.75;
+const LIMIT_LABEL_HEIGHT = typeScale.caption.lineHeight;
+
+interface SpeedChartProps {
+  track: PlaybackTrack;
+  speedLimitKmh: number | undefined;
+}
+
+/** The track's speed, with the limit as a dashed line. */
+export const SpeedChart = memo(function SpeedChart({
+  track,
+  speedLimitKmh,
+}: SpeedChartProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { colors } = useTheme();
+  const speeds = getSpeedProfile(track, SAMPLE_COUNT);
+  const topSpeed = Math.max(...speeds, speedLimitKmh ?? 1);
+  const plotHeight = HEIGHT - STROKE_WIDTH - LIMIT_LABEL_HEIGHT / 2;
+  const getY = (speed: number) =>
+    HEIGHT - STROKE_WIDTH - (speed / topSpeed) * plotHeight;
+  const points = speeds
+    .map((speed, index) => `${index},${getY(speed).toFixed(1)}`)
+    .join(' ');
+  const lastX = SAMPLE_COUNT - 1;
+
+  return (
+    <View aria-hidden style={styles.chart}>
+      <Svg
+        width="100%"
+        height={HEIGHT}
+        viewBox={`0 0 ${lastX} ${HEIGHT}`}
+        preserveAspectRatio="none"
+      >
+        <Path
+          d={`M0,${HEIGHT} ${points} ${lastX},${HEIGHT}z`}
+          fill={colors.accentText}
+          fillOpacity={0.16}
+        />
+        <Path
+          d={`M${points}`}
+          fill="none"
+          stroke={colors.accentText}
+          strokeWidth={STROKE_WIDTH}
+          strokeLinejoin="round"
+          vectorEffect="non-scaling-stroke"
+        />
+        {speedLimitKmh !== undefined && (
+          <Line
+            x2={lastX}
+            y1={getY(speedLimitKmh)}
+            y2={getY(speedLimitKmh)}
+            stroke={colors.overspeed}
+            strokeDasharray="3 4"
+            vectorEffect="non-scaling-stroke"
+          />
+        )}
+      </Svg>
+      {speedLimitKmh !== undefined && (
+        <Text
+          size="caption"
+          color="overspeed"
+          maxFontSizeMultiplier={1.2}
+          style={[
+            styles.limit,
+            {
+              top: getY(speedLimitKmh) - LIMIT_LABEL_HEIGHT / 2,
+              backgroundColor: colors.background,
+            },
+          ]}
+        >
+          {t('history.playback.limit', {
+            speed: format.speed.format(speedLimitKmh).value,
+          })}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  chart: { pointerEvents: 'none' },
+  limit: { position: 'absolute', right: 0, paddingLeft: spacing.xs },
+});
