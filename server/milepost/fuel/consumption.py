@@ -4,12 +4,9 @@ from collections.abc import Iterable, Iterator
 from datetime import date
 from decimal import Decimal
 from typing import NamedTuple
-from uuid import UUID
 
 
 class Fill(NamedTuple):
-    id: UUID
-    vehicle_id: UUID
     date: date
     litres: float
     cost: Decimal
@@ -23,29 +20,26 @@ class Interval(NamedTuple):
     """The distance between two full tanks, and the fills that replaced the fuel used on it."""
 
     distance_km: float
+    litres: float
     fills: list[Fill]
 
-    @property
-    def litres(self) -> float:
-        return sum(fill.litres for fill in self.fills)
 
-    @property
-    def closing_fill(self) -> Fill:
-        return self.fills[-1]
-
-
-def find_intervals(fills: Iterable[Fill]) -> Iterator[Interval]:
-    """Yield the computable intervals of one vehicle's `fills`, which are in log order."""
+def match_intervals(fills: Iterable[Fill]) -> Iterator[Interval | None]:
+    """For each of one vehicle's `fills`, in log order, yield the interval it closes or None."""
     start_km: float | None = None
+    litres = 0.0
     interval_fills: list[Fill] = []
     for fill in fills:
         if fill.has_missed_fill:
             start_km = None
+        litres += fill.litres
         interval_fills.append(fill)
+        if fill.is_full_tank and start_km is not None and fill.odometer_km > start_km:
+            yield Interval(fill.odometer_km - start_km, litres, interval_fills)
+        else:
+            yield None
         if fill.is_full_tank:
-            if start_km is not None and fill.odometer_km > start_km:
-                yield Interval(fill.odometer_km - start_km, interval_fills)
-            start_km, interval_fills = fill.odometer_km, []
+            start_km, litres, interval_fills = fill.odometer_km, 0.0, []
 
 
 def calculate_consumption(litres: float, distance_km: float) -> float | None:

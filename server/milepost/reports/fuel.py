@@ -9,7 +9,7 @@ from typing import NamedTuple
 from django.db.models import Exists, OuterRef, QuerySet
 from msgspec.structs import asdict
 
-from milepost.fuel.consumption import Fill, Interval, calculate_consumption, find_intervals
+from milepost.fuel.consumption import Fill, Interval, calculate_consumption, match_intervals
 from milepost.fuel.models import FuelEntry
 from milepost.fuel.selectors import group_fills_by_vehicle
 from milepost.reports.responses import FuelCost, FuelPoint, FuelReport, FuelRow, FuelTotals
@@ -40,8 +40,8 @@ def list_entries(scope: ReportScope, start: date) -> QuerySet[FuelEntry]:
 
 
 def list_purchases(fills: list[Fill], is_electric: bool) -> list[Purchase]:
-    intervals = {interval.closing_fill.id: interval for interval in find_intervals(fills)}
-    return [Purchase(fill, intervals.get(fill.id), is_electric) for fill in fills]
+    pairs = zip(fills, match_intervals(fills), strict=True)
+    return [Purchase(fill, interval, is_electric) for fill, interval in pairs]
 
 
 def add_costs(purchases: Collection[Purchase]) -> list[FuelCost]:
