@@ -1,1 +1,47 @@
-export const vehicleImport = {};
+export const vehicleImport = {
+  title: 'Import vehicles',
+  introTitle: 'Add your whole fleet at once',
+  introMessage:
+    'Fill in the template, save it as CSV UTF-8 and choose it here. You check every row before anything is added.',
+  template: 'Get template',
+  choose: 'Choose CSV file',
+  chooseAgain: 'Choose another file',
+  limits: 'Up to 5,000 vehicles and 2 MB a file.',
+  tooLarge: 'This file is larger than 2 MB. Split it into smaller files.',
+  columnsTitle: 'Columns',
+  columns: {
+    name: 'Name',
+    plate: 'Plate',
+    deviceId: 'Device ID',
+    speedLimitKmh: 'Speed limit',
+    odometerKm: 'Odometer',
+    fuelType: 'Fuel type',
+  },
+  hints: {
+    name: 'Such as Van 12',
+    plate: 'Up to 15 characters',
+    deviceId: 'The tracker’s ID or IMEI. Format this column as text.',
+    speedLimitKmh: 'In {{speedUnit}}',
+    odometerKm: 'In {{distanceUnit}}',
+    fuelType: 'Petrol, diesel, electric or other',
+  },
+  optional: 'Optional',
+  ready_one: '{{count, number}} vehicle is ready to import.',
+  ready_other: '{{count, number}} vehicles are ready to import.',
+  invalid_one:
+    '{{count, number}} row needs fixing. Nothing is imported until you correct it and choose the file again.',
+  invalid_other:
+    '{{count, number}} rows need fixing. Nothing is imported until you correct them and choose the file again.',
+  ignored: 'Not imported: {{columns}}',
+  filterLabel: 'Rows to show',
+  filters: {
+    invalid: 'To fix {{total, number}}',
+    all: 'All rows {{total, number}}',
+  },
+  row: 'Row {{number}}',
+  unnamed: 'No name',
+  confirm_one: 'Import {{count, number}} vehicle',
+  confirm_other: 'Import {{count, number}} vehicles',
+  imported_one: '{{count, number}} vehicle imported',
+  imported_other: '{{count, number}} vehicles imported',
+};
