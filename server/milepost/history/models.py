@@ -1,35 +1,52 @@
 from django.db import models
 
 from milepost.common.fields import EncryptedPointField, EncryptedTextField
-from milepost.history.fields import EncryptedRouteField
+from milepost.history.fields import EncryptedRouteField, EncryptedRoutePointField
 from milepost.vehicles.models import Vehicle
 
 
 class Period(models.Model):
-    """A part of a vehicle's timeline. Only the holder of the fleet's shard lock writes these."""
+    """A finished part of a vehicle's timeline. Unfinished parts are in the vehicle's rule state.
 
-    pk = models.CompositePrimaryKey("vehicle_id", "start_ts")
+    Only the worker that holds the fleet's shard lock writes these.
+    """
+
+    pk = models.CompositePrimaryKey("vehicle_id", "emitted_ts", "start_ts")
     vehicle = models.ForeignKey(Vehicle, on_delete=models.CASCADE, db_index=False, related_name="+")
+    # The time of the fix that completed the period. A replay replaces the rows of its window.
+    emitted_ts = models.DateTimeField()
     start_ts = models.DateTimeField()
     end_ts = models.DateTimeField()
 
     class Meta:
         abstract = True
-        indexes = [models.Index(fields=["vehicle", "end_ts"], name="%(class)s_by_end")]
+        indexes = [models.Index(fields=["vehicle", "end_ts", "start_ts"], name="%(class)s_by_time")]
 
 
 class Trip(Period):
     distance_km = models.FloatField()
+    gps_distance_km = models.FloatField()
     max_speed_kmh = models.FloatField()
+    start_point = EncryptedRoutePointField()
+    end_point = EncryptedRoutePointField()
     start_address = EncryptedTextField()
     end_address = EncryptedTextField()
-    route = EncryptedRouteField()
+
+
+class RouteChunk(Period):
+    """Simplified points. A trip's route is those that lie between its start and its end."""
+
+    points = EncryptedRouteField()
 
 
 class Stop(Period):
     point = EncryptedPointField()
     address = EncryptedTextField()
     idle_seconds = models.FloatField()
+
+
+class IdlePeriod(Period):
+    pass
 
 
 class SignalGap(Period):

@@ -1,16 +1,121 @@
 from datetime import datetime
+from uuid import UUID, uuid5
 
-from milepost.history.responses import History, HistoryTotals
+from django.utils import timezone
+
+from milepost.geofences.addresses import find_addresses
+from milepost.history import responses
+from milepost.history.activity import Activity, measure_activity
+from milepost.history.models import Period, SignalGap, Stop, Trip
+from milepost.history.rows import fill_addresses
+from milepost.history.timeline import Timeline, load_periods, load_routes, load_timelines
+from milepost.rules.records import RoutePoint
+from milepost.tracking.selectors import load_rule_states
 from milepost.vehicles.models import Vehicle
 
+# A long range simplifies its routes further, down to about this many points in total.
+MAX_ROUTE_POINTS = 12_000
 
-def get_history(vehicle: Vehicle, start: datetime, end: datetime) -> History:
-    totals = HistoryTotals(
-        distance_km=0,
-        trip_count=0,
-        driving_seconds=0,
-        idle_seconds=0,
-        stop_count=0,
-        max_speed_kmh=0,
+
+def get_period_id(period: Period) -> UUID:
+    """Return an ID that survives the period's completion, and a replay that keeps its start."""
+    return uuid5(period.vehicle_id, f"{type(period).__name__}:{period.start_ts.timestamp()}")
+
+
+def find_tolerance_m(points: list[RoutePoint]) -> float:
+    if len(points) <= MAX_ROUTE_POINTS:
+        return 0
+    return sorted([point.significance_m for point in points])[-MAX_ROUTE_POINTS]
+
+
+def build_trip(trip: Trip, timeline: Timeline, tolerance_m: float) -> responses.Trip:
+    is_in_progress = trip.start_ts == timeline.present.trip_start_ts
+    return responses.Trip(
+        id=get_period_id(trip),
+        vehicle_id=trip.vehicle_id,
+        start_ts=trip.start_ts,
+        end_ts=None if is_in_progress else trip.end_ts,
+        distance_km=trip.distance_km,
+        max_speed_kmh=trip.max_speed_kmh,
+        start_address=trip.start_address,
+        end_address=None if is_in_progress else trip.end_address,
+        route=[
+            responses.RoutePoint(
+                ts=point.ts, lat=point.lat, lon=point.lon, speed_kmh=point.speed_kmh
+            )
+            for point in timeline.get_route(trip)
+            if point.significance_m >= tolerance_m
+        ],
     )
-    return History(trips=[], stops=[], gaps=[], current_pause=None, totals=totals)
+
+
+def build_stop(stop: Stop) -> responses.Stop:
+    return responses.Stop(
+        id=get_period_id(stop),
+        vehicle_id=stop.vehicle_id,
+        start_ts=stop.start_ts,
+        end_ts=stop.end_ts,
+        lat=stop.point.lat,
+        lon=stop.point.lon,
+        address=stop.address,
+        is_engine_running=stop.idle_seconds > (stop.end_ts - stop.start_ts).total_seconds() / 2,
+    )
+
+
+def build_gap(gap: SignalGap) -> responses.SignalGap:
+    return responses.SignalGap(
+        id=get_period_id(gap),
+        start_ts=gap.start_ts,
+        end_ts=gap.end_ts,
+        start_lat=gap.start_point.lat,
+        start_lon=gap.start_point.lon,
+        end_lat=gap.end_point.lat,
+        end_lon=gap.end_point.lon,
+    )
+
+
+def build_current_pause(
+    vehicle: Vehicle, timeline: Timeline, start: datetime, end: datetime
+) -> responses.CurrentPause | None:
+    if timeline.present.pause is None:
+        return None
+    first, newest = timeline.present.pause
+    if first.ts >= end or start > max(newest.ts, timezone.now()):
+        return None
+    [address] = find_addresses([(vehicle.fleet, first)])
+    return responses.CurrentPause(
+        start_ts=first.ts,
+        state="idle" if newest.ignition else "parked",
+        lat=first.lat,
+        lon=first.lon,
+        address=address,
+    )
+
+
+def build_totals(activity: Activity) -> responses.HistoryTotals:
+    return responses.HistoryTotals(
+        distance_km=activity.distance_km,
+        trip_count=activity.trip_count,
+        driving_seconds=round(activity.driving_seconds),
+        idle_seconds=round(activity.idle_seconds),
+        stop_count=activity.stop_count,
+        max_speed_kmh=activity.max_speed_kmh,
+    )
+
+
+def get_history(vehicle: Vehicle, start: datetime, end: datetime) -> responses.History:
+    timelines = load_timelines(load_rule_states([vehicle.id]), start, end)
+    load_routes(timelines, lambda trip: True)
+    timeline = timelines[vehicle.id]
+    periods: list[Period] = [*timeline.trips, *timeline.stops]
+    fill_addresses([(vehicle.fleet, period) for period in periods if period._state.adding])
+    gaps = load_periods(SignalGap, {vehicle.id: timeline.present}, start, end)[vehicle.id]
+    tolerance_m = find_tolerance_m(timeline.points)
+    [activity] = measure_activity(timeline, [start, end])
+    return responses.History(
+        trips=[build_trip(trip, timeline, tolerance_m) for trip in timeline.trips],
+        stops=[build_stop(stop) for stop in timeline.stops],
+        gaps=[build_gap(gap) for gap in gaps],
+        current_pause=build_current_pause(vehicle, timeline, start, end),
+        totals=build_totals(activity),
+    )

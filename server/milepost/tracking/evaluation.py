@@ -1,36 +1,122 @@
 """Evaluates one batch of a shard, in the transaction that removes it from the outbox."""
 
+import logging
 from collections import defaultdict
-from collections.abc import Collection
+from collections.abc import Collection, Mapping
+from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
 from django.db import transaction
 
-from milepost.realtime.events import publish_fleet_event
-from milepost.tracking.models import LiveState
-from milepost.tracking.outbox import claim_entries, try_lock_shard
-from milepost.tracking.responses import LiveVehicle, build_live_vehicle
-from milepost.tracking.selectors import get_live_state
-from milepost.tracking.snapshot import advance_snapshot
-from milepost.vehicles.selectors import list_vehicles
+from milepost.alerts.services import resolve_offline_alerts
+from milepost.fleets.models import Fleet
+from milepost.geofences.index import GeofenceIndex, get_geofence_indexes
+from milepost.history.rows import build_row, save_rows
+from milepost.maintenance.services import check_plans
+from milepost.tracking.alerting import save_alerts
+from milepost.tracking.duplicates import drop_duplicates
+from milepost.tracking.fixes import VehicleUpload
+from milepost.tracking.live_states import save_live_states, update_snapshots
+from milepost.tracking.locks import try_lock_shard
+from milepost.tracking.models import Checkpoint, EvaluationState, FailedUpload, OutboxEntry
+from milepost.tracking.outbox import build_entry, claim_entries
+from milepost.tracking.replay import run_replays
+from milepost.tracking.selectors import get_odometer_km
+from milepost.tracking.vehicle_run import VehicleRun
+from milepost.vehicles.models import Vehicle
 
-LIVE_STATE_FIELDS = [field.name for field in LiveState._meta.fields if not field.primary_key]
+logger = logging.getLogger(__name__)
+
+STATE_FIELDS = [field.name for field in EvaluationState._meta.fields if not field.primary_key]
 
 
-def save_live_states(live_states: Collection[LiveState]) -> None:
-    # An upsert is 25 times faster than bulk_update.
-    LiveState.objects.bulk_create(
-        live_states,
+class Arrival(NamedTuple):
+    fleet_id: UUID
+    received_at: datetime
+    upload: VehicleUpload
+
+
+ArrivalsByVehicle = Mapping[UUID, list[Arrival]]
+
+
+def save_timelines(runs: Collection[VehicleRun], indexes: Mapping[UUID, GeofenceIndex]) -> None:
+    rows = [
+        (run.fleet, build_row(run.vehicle.id, emitted_ts, record))
+        for run in runs
+        for emitted_ts, record in run.output.records
+    ]
+    save_rows(rows, indexes)
+    Checkpoint.objects.bulk_create(
+        Checkpoint(vehicle_id=run.vehicle.id, ts=ts, state=state)
+        for run in runs
+        for ts, state in run.output.checkpoints
+    )
+    EvaluationState.objects.bulk_create(
+        [run.evaluation_state for run in runs],
         update_conflicts=True,
         unique_fields=["vehicle"],
-        update_fields=LIVE_STATE_FIELDS,
+        update_fields=STATE_FIELDS,
     )
-    payloads_by_fleet: defaultdict[UUID, list[LiveVehicle]] = defaultdict(list)
-    for live_state in live_states:
-        vehicle = live_state.vehicle
-        payloads_by_fleet[vehicle.fleet_id].append(build_live_vehicle(vehicle, live_state))
-    for fleet_id, payloads in payloads_by_fleet.items():
-        publish_fleet_event(fleet_id, "position", payloads)
+    # An empty upload brings a vehicle with an unfinished replay into the next batch.
+    OutboxEntry.objects.bulk_create(
+        build_entry(run.fleet.id, run.live_state.last_received_at, VehicleUpload(run.vehicle.id))
+        for run in runs
+        if run.progress.replay and run.live_state.last_received_at
+    )
+
+
+def save_runs(runs: Collection[VehicleRun], indexes: Mapping[UUID, GeofenceIndex]) -> None:
+    changed_odometers = {
+        run.vehicle.id: run.progress.odometer.km
+        for run in runs
+        if run.progress.odometer.km != get_odometer_km(run.vehicle)
+    }
+    save_timelines(runs, indexes)
+    update_snapshots(runs, indexes)
+    save_live_states([run.live_state for run in runs])
+    save_alerts(runs, indexes)
+    if reconnections := {run.vehicle.id: run.reconnected_at for run in runs if run.reconnected_at}:
+        resolve_offline_alerts(reconnections)
+    check_plans(changed_odometers)
+
+
+def evaluate_vehicles(arrivals_by_vehicle: ArrivalsByVehicle) -> None:
+    """Apart from replays, the number of queries does not depend on the number of vehicles."""
+    vehicles = Vehicle.objects.filter(id__in=arrivals_by_vehicle)
+    fleet_ids = {arrivals[0].fleet_id for arrivals in arrivals_by_vehicle.values()}
+    fleets, indexes = Fleet.objects.in_bulk(fleet_ids), get_geofence_indexes(fleet_ids)
+    runs = {
+        vehicle.id: VehicleRun(vehicle, fleets[vehicle.fleet_id], indexes[vehicle.fleet_id])
+        for vehicle in vehicles.select_related("live_state", "evaluation_state")
+    }
+    for vehicle_id, run in runs.items():
+        for arrival in arrivals_by_vehicle[vehicle_id]:
+            run.add_upload(arrival.upload, arrival.received_at)
+    drop_duplicates(runs)
+    for run in runs.values():
+        run.apply_settings()
+        run.sort_fixes()
+    run_replays(runs.values())
+    for run in runs.values():
+        run.apply_new_fixes()
+    save_runs(runs.values(), indexes)
+
+
+def evaluate_or_set_aside(arrivals_by_vehicle: ArrivalsByVehicle) -> None:
+    """After an error, bisect the vehicles, and keep the uploads of a failing one for a retry."""
+    try:
+        with transaction.atomic():
+            evaluate_vehicles(arrivals_by_vehicle)
+    except Exception:
+        items = list(arrivals_by_vehicle.items())
+        if len(items) > 1:
+            evaluate_or_set_aside(dict(items[::2]))
+            evaluate_or_set_aside(dict(items[1::2]))
+            return
+        [(vehicle_id, arrivals)] = items
+        logger.exception("Evaluation of vehicle %s failed and will be retried.", vehicle_id)
+        FailedUpload.objects.bulk_create(FailedUpload(**arrival._asdict()) for arrival in arrivals)
 
 
 @transaction.atomic
@@ -38,24 +124,11 @@ def evaluate_batch(shard: int) -> bool:
     """Evaluate the shard's next batch. Return False if another worker holds the shard."""
     if not try_lock_shard(shard):
         return False
-    entries = claim_entries(shard)
-    vehicle_ids = {upload.vehicle_id for entry in entries for upload in entry.uploads}
-    live_states = {
-        vehicle.id: get_live_state(vehicle)
-        for vehicle in list_vehicles().filter(id__in=vehicle_ids)
-    }
-    for entry in entries:
+    arrivals_by_vehicle: defaultdict[UUID, list[Arrival]] = defaultdict(list)
+    for entry in claim_entries(shard):
         for upload in entry.uploads:
-            live_state = live_states.get(upload.vehicle_id)
-            if live_state is None:
-                continue
-            if upload.rejection_code:
-                live_state.last_rejection_code = upload.rejection_code
-                live_state.last_rejection_at = entry.received_at
-            for fix in upload.fixes:
-                live_state.snapshot = advance_snapshot(live_state.snapshot, fix)
-            if upload.fixes or not upload.rejection_code:
-                live_state.is_online = True
-                live_state.last_received_at = entry.received_at
-    save_live_states(live_states.values())
+            arrival = Arrival(entry.fleet_id, entry.received_at, upload)
+            arrivals_by_vehicle[upload.vehicle_id].append(arrival)
+    if arrivals_by_vehicle:
+        evaluate_or_set_aside(arrivals_by_vehicle)
     return True

@@ -2,7 +2,10 @@ from django.db import models
 
 from milepost.tracking.fields import (
     EncryptedFixField,
+    EncryptedProgressField,
+    EncryptedRuleStateField,
     EncryptedSnapshotField,
+    EncryptedUploadField,
     EncryptedUploadsField,
 )
 from milepost.vehicles.models import Vehicle
@@ -33,8 +36,16 @@ class OutboxEntry(models.Model):
         indexes = [models.Index(fields=["shard", "id"], name="outbox_by_shard")]
 
 
+class FailedUpload(models.Model):
+    """An upload whose evaluation raised an error. It waits here for its next attempt."""
+
+    fleet_id = models.UUIDField()
+    received_at = models.DateTimeField()
+    upload = EncryptedUploadField()
+
+
 class LiveState(models.Model):
-    """A vehicle's evaluated state. Only the worker that holds the fleet's shard lock writes it."""
+    """What the API shows of a vehicle. Only the holder of the fleet's shard lock writes it."""
 
     vehicle = models.OneToOneField(
         Vehicle, on_delete=models.CASCADE, primary_key=True, related_name="live_state"
@@ -44,6 +55,28 @@ class LiveState(models.Model):
     last_received_at = models.DateTimeField(null=True)
     last_rejection_code = models.CharField(blank=True)
     last_rejection_at = models.DateTimeField(null=True)
+
+
+class EvaluationState(models.Model):
+    """Where a vehicle's evaluation stands. Separate, so that listing vehicles does not read it."""
+
+    vehicle = models.OneToOneField(
+        Vehicle, on_delete=models.CASCADE, primary_key=True, related_name="evaluation_state"
+    )
+    progress = EncryptedProgressField()
+    # The range whose daily summaries are outdated, and since when. Null once it is queued.
+    stale_start_ts = models.DateTimeField(null=True)
+    stale_end_ts = models.DateTimeField(null=True)
+    stale_marked_at = models.DateTimeField(null=True)
+
+
+class Checkpoint(models.Model):
+    """The rule state after all fixes before `ts`. Each interval that has a fix starts with one."""
+
+    pk = models.CompositePrimaryKey("vehicle_id", "ts")
+    vehicle = models.ForeignKey(Vehicle, on_delete=models.CASCADE, db_index=False, related_name="+")
+    ts = models.DateTimeField()
+    state = EncryptedRuleStateField()
 
 
 class UptimePeriod(models.Model):

@@ -1,15 +1,52 @@
-from datetime import timedelta
+"""The one rule that runs on the clock: a vehicle is offline when nothing arrives from it."""
+
+from datetime import datetime, timedelta
+from uuid import uuid4
 
 from django.db import transaction
-from django.db.models import Min
+from django.db.models import Min, QuerySet
 from django.utils import timezone
 
-from milepost.tracking.evaluation import save_live_states
+from milepost.alerts.drafts import AlertDetails, AlertDraft, AlertType
+from milepost.alerts.services import create_alerts
+from milepost.common.geometry import Point
+from milepost.tracking.live_states import save_live_states
+from milepost.tracking.locks import lock_shard
 from milepost.tracking.models import LiveState, OutboxEntry
-from milepost.tracking.outbox import get_shard, lock_shard
+from milepost.tracking.outbox import get_shard
+from milepost.tracking.snapshot import Snapshot
 from milepost.tracking.uptime import subtract_uptime
+from milepost.vehicles.models import Vehicle
 
 OFFLINE_AFTER = timedelta(minutes=15)
+
+
+def build_offline_draft(vehicle: Vehicle, snapshot: Snapshot, now: datetime) -> AlertDraft:
+    return AlertDraft(
+        id=uuid4(),
+        fleet_id=vehicle.fleet_id,
+        vehicle_id=vehicle.id,
+        type=AlertType.DEVICE_OFFLINE,
+        ts=now,
+        position=Point(snapshot.lat, snapshot.lon),
+        details=AlertDetails(address=snapshot.address or ""),
+    )
+
+
+@transaction.atomic
+def mark_shard_offline(shard: int, silent: QuerySet[LiveState]) -> None:
+    lock_shard(shard)
+    live_states, now = list(silent.select_related("vehicle")), timezone.now()
+    for live_state in live_states:
+        live_state.is_online = False
+    save_live_states(live_states)
+    create_alerts(
+        [
+            build_offline_draft(live_state.vehicle, live_state.snapshot, now)
+            for live_state in live_states
+            if live_state.snapshot
+        ]
+    )
 
 
 def mark_offline_vehicles() -> None:
@@ -24,11 +61,4 @@ def mark_offline_vehicles() -> None:
     fleet_ids = set(silent.values_list("vehicle__fleet_id", flat=True))
     for shard in {get_shard(fleet_id) for fleet_id in fleet_ids}:
         shard_fleet_ids = [fleet_id for fleet_id in fleet_ids if get_shard(fleet_id) == shard]
-        with transaction.atomic():
-            lock_shard(shard)
-            live_states = list(
-                silent.filter(vehicle__fleet_id__in=shard_fleet_ids).select_related("vehicle")
-            )
-            for live_state in live_states:
-                live_state.is_online = False
-            save_live_states(live_states)
+        mark_shard_offline(shard, silent.filter(vehicle__fleet_id__in=shard_fleet_ids))

@@ -1,15 +1,16 @@
 """The queue between ingest and evaluation. Fleets are split into shards with one lock each."""
 
+from datetime import datetime
 from uuid import UUID
 
-from django.db import connection
+from django.db import transaction
 from django.db.models import F, Sum, Window
 
-from milepost.tracking.models import OutboxEntry
+from milepost.tracking.fixes import VehicleUpload
+from milepost.tracking.models import FailedUpload, OutboxEntry
 
 # Stored in each entry, so change it only while the outbox is empty.
 SHARD_COUNT = 8
-SHARD_LOCK_NAMESPACE = 1
 # Caps a fleet's share of a batch, so that its backlog cannot delay the other fleets of the shard.
 MAX_FLEET_FIXES_PER_BATCH = 2_000
 MAX_ENTRIES_PER_BATCH = 2_000
@@ -17,19 +18,6 @@ MAX_ENTRIES_PER_BATCH = 2_000
 
 def get_shard(fleet_id: UUID) -> int:
     return fleet_id.int % SHARD_COUNT
-
-
-def try_lock_shard(shard: int) -> bool:
-    """Take the shard's lock until the transaction ends, unless another worker holds it."""
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_try_advisory_xact_lock(%s, %s)", [SHARD_LOCK_NAMESPACE, shard])
-        return bool(cursor.fetchone()[0])
-
-
-def lock_shard(shard: int) -> None:
-    """Wait for the shard's lock, and hold it until the transaction ends."""
-    with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_advisory_xact_lock(%s, %s)", [SHARD_LOCK_NAMESPACE, shard])
 
 
 def claim_entries(shard: int) -> list[OutboxEntry]:
@@ -46,3 +34,27 @@ def claim_entries(shard: int) -> list[OutboxEntry]:
     entries = list(claimed.order_by("id"))
     claimed.delete()
     return entries
+
+
+def build_entry(fleet_id: UUID, received_at: datetime, upload: VehicleUpload) -> OutboxEntry:
+    return OutboxEntry(
+        shard=get_shard(fleet_id),
+        fleet_id=fleet_id,
+        received_at=received_at,
+        fix_count=len(upload.fixes),
+        uploads=[upload],
+    )
+
+
+@transaction.atomic
+def requeue_failed_uploads() -> None:
+    """Return failed uploads to the outbox. If newer fixes have passed them, they count as late."""
+    failures = list(
+        FailedUpload.objects.select_for_update(skip_locked=True).order_by("id")[
+            :MAX_ENTRIES_PER_BATCH
+        ]
+    )
+    OutboxEntry.objects.bulk_create(
+        build_entry(failure.fleet_id, failure.received_at, failure.upload) for failure in failures
+    )
+    FailedUpload.objects.filter(id__in=[failure.id for failure in failures]).delete()

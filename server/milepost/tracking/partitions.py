@@ -1,6 +1,6 @@
 """Monthly partitions of the position table."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 
 from dateutil.relativedelta import relativedelta
 from django.db import connection
@@ -26,3 +26,13 @@ def create_partitions() -> None:
                 f"PARTITION OF {POSITION_TABLE} FOR VALUES FROM (%s) TO (%s)",
                 [start, start + relativedelta(months=1)],
             )
+
+
+def drop_partitions(cutoff: datetime) -> None:
+    """Drop the partitions of the months that ended by `cutoff`."""
+    with connection.cursor() as cursor:
+        tables = connection.introspection.get_table_list(cursor)
+        for name in (table.name for table in tables if table.name.startswith(f"{POSITION_TABLE}_")):
+            start = datetime.strptime(name, f"{POSITION_TABLE}_%Y_%m").replace(tzinfo=UTC)
+            if start + relativedelta(months=1) <= cutoff:
+                cursor.execute(f"DROP TABLE {name}")

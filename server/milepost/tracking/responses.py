@@ -2,6 +2,8 @@ from datetime import datetime
 from typing import Literal, cast
 from uuid import UUID
 
+from django.utils import timezone
+
 from milepost.common.structs import CamelStruct
 from milepost.tracking.fixes import Fix, RejectionCode
 from milepost.tracking.models import LiveState
@@ -57,9 +59,9 @@ def build_live_vehicle(vehicle: Vehicle, live_state: LiveState) -> LiveVehicle:
         last_speed_kmh=snapshot.speed_kmh if snapshot else None,
         heading=snapshot.heading if snapshot else None,
         ignition=snapshot.ignition if snapshot else False,
-        address=None,
+        address=snapshot.address if snapshot else None,
         odometer_km=get_odometer_km(vehicle),
-        today_distance_km=0,
+        today_distance_km=snapshot.get_today_distance_km(timezone.now()) if snapshot else 0,
         last_rejection_code=cast(RejectionCode, live_state.last_rejection_code) or None,
         last_rejection_at=live_state.last_rejection_at,
     )

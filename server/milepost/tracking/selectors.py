@@ -1,4 +1,8 @@
-from milepost.tracking.models import LiveState
+from collections.abc import Collection
+from uuid import UUID
+
+from milepost.rules.engine import RuleState
+from milepost.tracking.models import EvaluationState, LiveState
 from milepost.vehicles.models import Vehicle
 
 
@@ -11,4 +15,17 @@ def get_live_state(vehicle: Vehicle) -> LiveState:
 
 
 def get_odometer_km(vehicle: Vehicle) -> float:
+    snapshot = get_live_state(vehicle).snapshot
+    if snapshot and snapshot.odometer_entered_at == vehicle.odometer_entered_at:
+        return snapshot.odometer_km
     return vehicle.entered_odometer_km
+
+
+def load_rule_states(vehicle_ids: Collection[UUID]) -> dict[UUID, RuleState]:
+    """Return a state for each of `vehicle_ids`: the initial one if the vehicle has no fix."""
+    rows = EvaluationState.objects.filter(vehicle_id__in=vehicle_ids)
+    stored = dict(rows.values_list("vehicle_id", "progress"))
+    return {
+        vehicle_id: stored[vehicle_id].rules if vehicle_id in stored else RuleState()
+        for vehicle_id in vehicle_ids
+    }

@@ -7,8 +7,9 @@ from django.core.cache import cache
 from milepost.tracking.evaluation import evaluate_batch
 from milepost.tracking.models import OutboxEntry
 from milepost.tracking.offline import mark_offline_vehicles
-from milepost.tracking.outbox import SHARD_COUNT
+from milepost.tracking.outbox import SHARD_COUNT, requeue_failed_uploads
 from milepost.tracking.partitions import create_partitions
+from milepost.tracking.retention import delete_expired_data
 
 QUEUED_FLAG_TIMEOUT_SECONDS = 2
 # After this long a task requeues itself, so that busy shards share the workers.
@@ -51,6 +52,16 @@ def evaluate_pending_shards() -> None:
 @shared_task
 def evaluate_offline_vehicles() -> None:
     mark_offline_vehicles()
+
+
+@shared_task
+def retry_failed_uploads() -> None:
+    requeue_failed_uploads()
+
+
+@shared_task
+def apply_retention() -> None:
+    delete_expired_data()
 
 
 @shared_task

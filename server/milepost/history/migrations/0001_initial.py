@@ -1,7 +1,8 @@
 import django.db.models.deletion
+from django.db import migrations, models
+
 import milepost.common.fields
 import milepost.history.fields
-from django.db import migrations, models
 
 
 class Migration(migrations.Migration):

@@ -1,0 +1,98 @@
+"""Totals a timeline over consecutive windows, for History, daily summaries and the live map."""
+
+from bisect import bisect_left, bisect_right
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from operator import attrgetter
+
+from milepost.history.models import Period, Trip
+from milepost.history.timeline import Timeline, get_ts
+from milepost.rules.records import RoutePoint
+
+
+@dataclass
+class Activity:
+    """A trip or a stop counts in the window where it starts. Distance and time are split."""
+
+    distance_km: float = 0
+    trip_count: int = 0
+    # The time in trips, less the stops within them.
+    driving_seconds: float = 0
+    idle_seconds: float = 0
+    stop_count: int = 0
+    max_speed_kmh: float = 0
+
+
+def split_period(
+    period: Period, boundaries: Sequence[datetime]
+) -> Iterator[tuple[int, datetime, datetime]]:
+    """Yield the index of each window that `period` overlaps, with the overlap's start and end."""
+    first = max(bisect_right(boundaries, period.start_ts) - 1, 0)
+    last = min(bisect_left(boundaries, period.end_ts), len(boundaries) - 1)
+    for index in range(first, last):
+        yield (
+            index,
+            max(period.start_ts, boundaries[index]),
+            min(period.end_ts, boundaries[index + 1]),
+        )
+
+
+def crosses_boundary(trip: Trip, boundaries: Sequence[datetime]) -> bool:
+    return bisect_right(boundaries, trip.start_ts) != bisect_left(boundaries, trip.end_ts)
+
+
+def interpolate_route(route: list[RoutePoint], ts: datetime) -> tuple[float, float]:
+    """Return the GPS distance and the speed at `ts`, which lies within the route."""
+    index = max(bisect_left(route, ts, key=get_ts), 1)
+    before, after = route[index - 1], route[index]
+    fraction = (ts - before.ts) / (after.ts - before.ts)
+    return (
+        before.distance_km + fraction * (after.distance_km - before.distance_km),
+        before.speed_kmh + fraction * (after.speed_kmh - before.speed_kmh),
+    )
+
+
+def measure_part(
+    trip: Trip, route: list[RoutePoint], start: datetime, end: datetime
+) -> tuple[float, float]:
+    """Return the distance and the top speed of the part of `trip` from `start` to `end`."""
+    start_km, start_speed = interpolate_route(route, start)
+    end_km, end_speed = interpolate_route(route, end)
+    if trip.gps_distance_km:
+        share = (end_km - start_km) / trip.gps_distance_km
+    else:
+        share = (end - start) / (trip.end_ts - trip.start_ts)
+    inner = route[bisect_right(route, start, key=get_ts) : bisect_left(route, end, key=get_ts)]
+    speeds = [start_speed, end_speed, *(point.speed_kmh for point in inner)]
+    return share * trip.distance_km, max(speeds)
+
+
+def is_within_trip(period: Period, trips: list[Trip]) -> bool:
+    index = bisect_right(trips, period.start_ts, key=attrgetter("start_ts")) - 1
+    return index >= 0 and period.end_ts <= trips[index].end_ts
+
+
+def measure_activity(timeline: Timeline, boundaries: Sequence[datetime]) -> list[Activity]:
+    """Return one total for each window. A trip that crosses a boundary needs its route loaded."""
+    windows = [Activity() for _ in boundaries[1:]]
+    for trip in timeline.trips:
+        route = timeline.get_route(trip) if crosses_boundary(trip, boundaries) else None
+        for index, start, end in split_period(trip, boundaries):
+            distance_km, max_speed_kmh = trip.distance_km, trip.max_speed_kmh
+            if route:
+                distance_km, max_speed_kmh = measure_part(trip, route, start, end)
+            window = windows[index]
+            window.distance_km += distance_km
+            window.max_speed_kmh = max(window.max_speed_kmh, max_speed_kmh)
+            window.driving_seconds += (end - start).total_seconds()
+            window.trip_count += start == trip.start_ts
+    for stop in timeline.stops:
+        for index, start, end in split_period(stop, boundaries):
+            windows[index].stop_count += start == stop.start_ts
+            if is_within_trip(stop, timeline.trips):
+                windows[index].driving_seconds -= (end - start).total_seconds()
+    for idle_period in timeline.idle_periods:
+        for index, start, end in split_period(idle_period, boundaries):
+            windows[index].idle_seconds += (end - start).total_seconds()
+    return windows
