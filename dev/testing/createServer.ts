@@ -62,5 +62,9 @@ export function createServer(fields: Partial<ServerData> = {}): TestServer {
   server.handle('delete', '/vehicles/{vehicleId}', ({ path }) => {
     data.vehicles = data.vehicles.filter(({ id }) => id !== path.vehicleId);
   });
+  server.handle('get', '/vehicles/{vehicleId}/positions', () => ({
+    results: [],
+    next: null,
+  }));
   return server;
 }

@@ -10,6 +10,7 @@ INTERVAL_SECONDS_BY_TASK = {
     "milepost.tracking.tasks.evaluate_offline_vehicles": 15,
     "milepost.history.tasks.rebuild_stale_summaries": 5,
     "milepost.notifications.tasks.deliver_pending_pushes": 5,
+    "milepost.tracking.tasks.retry_failed_uploads": 60,
     "milepost.mail.tasks.send_pending_mail": 30,
     "milepost.maintenance.tasks.check_all_plans": 60 * 60,
 }
@@ -17,6 +18,7 @@ INTERVAL_SECONDS_BY_TASK = {
 NIGHTLY_TASKS = [
     "milepost.tracking.tasks.maintain_partitions",
     "milepost.tracking.tasks.apply_retention",
+    "milepost.vehicles.tasks.delete_expired_imports",
     "milepost.accounts.tasks.delete_expired_records",
     "milepost.notifications.tasks.delete_old_pushes",
 ]

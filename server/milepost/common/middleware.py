@@ -8,7 +8,8 @@ from milepost.common.error_responses import render_unavailable
 from milepost.common.row_security import enforce_row_security
 
 # These routes read no user's rows, and must not hold a connection while they wait.
-NON_TRANSACTIONAL_PREFIXES = ("/ingest", "/ping", "/health", "/app/", "/static/")
+# The /auth/ routes open their own transactions, so that a failed attempt stays counted.
+NON_TRANSACTIONAL_PREFIXES = ("/auth/", "/ingest", "/ping", "/health", "/app/", "/static/")
 
 
 class RequestTransactionMiddleware:

@@ -8,6 +8,7 @@ import {
   Screen,
   VehicleStateBadge,
 } from '../../components';
+import { VehicleMapPreview } from '../../components/map';
 import type { ScreenProps } from '../../navigation/routeDefinitions';
 import { useIsOwner } from '../../store/account';
 import type { VehiclesRoutes } from './routes';
@@ -44,6 +45,7 @@ export function VehicleDetailScreen({
                 action={isOwner ? connectAction : undefined}
               />
             )}
+            <VehicleMapPreview vehicle={vehicle} />
             <VehicleOverview vehicle={vehicle} />
           </>
         )}

@@ -15,7 +15,7 @@ export function getVehicleSubtitle({ plate, fuelType }: Vehicle): string {
   return `${plate} · ${t(`vehicles.fuelTypes.${fuelType}`)}`;
 }
 
-function LocationRow({
+export function LocationRow({
   vehicle: { lastFixAt, address },
 }: {
   vehicle: Vehicle;
