@@ -1,0 +1,148 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Vehicle } from '../../api/types';
+import { useVehicle } from '../../api/vehicles';
+import {
+  BackButton,
+  Button,
+  Heading,
+  Metrics,
+  QueryContent,
+  usePageTitle,
+  VehicleStateBadge,
+} from '../../components';
+import {
+  ConnectionBadge,
+  getVehicleCoordinate,
+  MapScreenLayout,
+  MapView,
+  SheetScrollView,
+  STREET_ZOOM,
+  useFloatingStyle,
+  VehicleMarker,
+  VehicleTrail,
+  type MapViewHandle,
+} from '../../components/map';
+import type { ScreenProps } from '../../navigation/routeDefinitions';
+import { spacing } from '../../theme';
+import { NO_VALUE, useFormat } from '../../utils/format';
+import { LocationRow } from '../vehicles/VehicleOverview';
+import type { FollowRoutes } from './routes';
+
+const SHEET_HEIGHT = 216;
+
+export function FollowScreen({ route }: ScreenProps<FollowRoutes, 'Follow'>) {
+  const { t } = useTranslation();
+  const floatingStyle = useFloatingStyle();
+  const query = useVehicle(route.params.vehicleId);
+  const vehicle = query.data;
+  const center = vehicle && getVehicleCoordinate(vehicle);
+  const mapRef = useRef<MapViewHandle>(null);
+  const [isFollowing, setIsFollowing] = useState(true);
+  const [zoom, setZoom] = useState(STREET_ZOOM);
+  usePageTitle(t('follow.title'));
+
+  function resumeFollowing() {
+    setZoom(mapRef.current?.getCamera()?.zoom ?? STREET_ZOOM);
+    setIsFollowing(true);
+  }
+
+  return (
+    <MapScreenLayout
+      sheetHeight={SHEET_HEIGHT}
+      map={
+        <MapView
+          ref={mapRef}
+          followedCamera={center && isFollowing ? { center, zoom } : undefined}
+          onGestureStart={() => setIsFollowing(!center)}
+        >
+          {vehicle && <VehicleTrail vehicle={vehicle} />}
+          {vehicle && <VehicleMarker vehicle={vehicle} />}
+        </MapView>
+      }
+      topControls={
+        <View style={styles.topRow}>
+          <BackButton style={floatingStyle} />
+          <ConnectionBadge />
+        </View>
+      }
+      mapButtons={
+        !isFollowing && (
+          <Button
+            isCompact
+            icon="location-arrow"
+            label={t('follow.recentre')}
+            style={styles.recentre}
+            onPress={resumeFollowing}
+          />
+        )
+      }
+      header={
+        vehicle && (
+          <View style={styles.header}>
+            <Heading
+              level={1}
+              size="subtitle"
+              numberOfLines={1}
+              style={styles.name}
+            >
+              {vehicle.name}
+            </Heading>
+            <VehicleStateBadge state={vehicle.state} />
+          </View>
+        )
+      }
+    >
+      <SheetScrollView>
+        <QueryContent query={query} skeletonHeights={[28, 62, 58]}>
+          {data => <VehicleStatus vehicle={data} />}
+        </QueryContent>
+      </SheetScrollView>
+    </MapScreenLayout>
+  );
+}
+
+function VehicleStatus({ vehicle }: { vehicle: Vehicle }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const speed =
+    vehicle.state === 'offline'
+      ? { value: NO_VALUE }
+      : format.speed.format(vehicle.lastSpeedKmh ?? 0);
+  return (
+    <>
+      <Metrics
+        items={[
+          { label: t('follow.speed'), ...speed },
+          {
+            label: t('follow.limit'),
+            ...format.speed.format(vehicle.speedLimitKmh),
+          },
+          {
+            label: t('follow.today'),
+            ...format.distance.format(vehicle.todayDistanceKm),
+          },
+        ]}
+      />
+      <LocationRow vehicle={vehicle} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  topRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  recentre: { minHeight: 44 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  name: { flex: 1 },
+});
