@@ -1,5 +1,7 @@
 from typing import Any
+from uuid import UUID
 
+from django.db import transaction
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.request import Request
 from rest_framework_simplejwt.authentication import JWTAuthentication
@@ -21,11 +23,13 @@ class SignInAuthentication(JWTAuthentication):
             raise SignInExpired from error
 
     def get_user(self, validated_token: Token) -> Any:
-        set_current_user(validated_token["user_id"])
-        try:
-            return User.objects.get(sign_ins=validated_token[SIGN_IN_CLAIM])
-        except User.DoesNotExist as error:
-            raise SignInExpired from error
+        # The /auth/ routes have no request transaction for the row-level user to live in.
+        with transaction.atomic(savepoint=False):
+            set_current_user(validated_token["user_id"])
+            user = User.objects.filter(sign_ins=validated_token[SIGN_IN_CLAIM]).first()
+        if user is None:
+            raise SignInExpired
+        return user
 
 
 class SignInScheme(SimpleJWTScheme):
@@ -36,3 +40,9 @@ def get_request_user(request: Request) -> User:
     """Return the user of a view that requires authentication."""
     assert isinstance(request.user, User)
     return request.user
+
+
+def get_request_sign_in_id(request: Request) -> UUID:
+    """Return the sign-in of a view that requires authentication."""
+    assert isinstance(request.auth, Token)
+    return UUID(request.auth[SIGN_IN_CLAIM])

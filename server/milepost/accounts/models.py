@@ -2,6 +2,7 @@ from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
 from django.db import models
 
+from milepost.common.fields import EncryptedTextField
 from milepost.common.models import BaseModel
 from milepost.common.units import ConsumptionUnit, DistanceUnit, VolumeUnit
 
@@ -46,3 +47,29 @@ class SignIn(BaseModel):
     # Counts refresh token rotations. A refresh token carries the generation that issued it.
     generation = models.PositiveIntegerField(default=0)
     rotated_at = models.DateTimeField(auto_now=True)
+
+
+class CodePurpose(models.TextChoices):
+    VERIFICATION = "verification"
+    PASSWORD_RESET = "password_reset"
+
+
+class OneTimeCode(BaseModel):
+    """A mailed code that proves control of the user's address."""
+
+    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+    purpose = models.CharField(choices=CodePurpose)
+    code = EncryptedTextField()
+    failure_count = models.PositiveSmallIntegerField(default=0)
+    expires_at = models.DateTimeField()
+
+    class Meta:
+        constraints = [models.UniqueConstraint(fields=["user", "purpose"], name="unique_code")]
+
+
+class AttemptCounter(models.Model):
+    """The attempts of one subject in the current window of one rate limit."""
+
+    key = models.CharField(primary_key=True, max_length=64)
+    attempt_count = models.PositiveIntegerField(default=0)
+    expires_at = models.DateTimeField()

@@ -1,25 +1,59 @@
 from typing import Any
 
-from django.contrib.auth.password_validation import validate_password
-from django.core.exceptions import ValidationError
 from rest_framework import serializers
 
-from milepost.accounts.models import User
+from milepost.accounts.codes import CODE_LENGTH
+from milepost.accounts.models import User, normalize_email
+from milepost.accounts.passwords import validate_new_password
 from milepost.common.serializers import ModelSerializer, Serializer
 
 
-class CredentialsSerializer(Serializer):
-    email = serializers.EmailField(max_length=254)
-    password = serializers.CharField(max_length=128, trim_whitespace=False)
+class EmailField(serializers.EmailField):
+    def __init__(self) -> None:
+        super().__init__(max_length=254)
+
+    def to_internal_value(self, data: Any) -> str:
+        return normalize_email(super().to_internal_value(data))
 
 
-class SignUpSerializer(CredentialsSerializer):
+class PasswordField(serializers.CharField):
+    def __init__(self) -> None:
+        super().__init__(max_length=128, trim_whitespace=False)
+
+
+class EmailSerializer(Serializer):
+    email = EmailField()
+
+
+class PasswordSerializer(Serializer):
+    password = PasswordField()
+
+
+class CodeSerializer(Serializer):
+    code = serializers.CharField(min_length=CODE_LENGTH, max_length=CODE_LENGTH)
+
+
+class CredentialsSerializer(EmailSerializer, PasswordSerializer):
+    pass
+
+
+class NewCredentialsSerializer(CredentialsSerializer):
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
-        try:
-            validate_password(attrs["password"], User(email=attrs["email"]))
-        except ValidationError as error:
-            raise serializers.ValidationError({"password": error.messages}) from error
+        validate_new_password(attrs["password"], attrs["email"], "password")
         return attrs
+
+
+class SignUpSerializer(NewCredentialsSerializer):
+    display_name = serializers.CharField(max_length=60, required=False, allow_blank=True)
+
+
+class PasswordResetSerializer(NewCredentialsSerializer, CodeSerializer):
+    pass
+
+
+class PasswordChangeSerializer(Serializer):
+    current_password = PasswordField()
+    new_password = PasswordField()
 
 
 class RefreshTokenSerializer(Serializer):

@@ -35,8 +35,19 @@ def issue_tokens(sign_in: SignIn) -> TokenPair:
     return {"access": str(refresh.access_token), "refresh": str(refresh)}
 
 
+def lock_user(user: User) -> None:
+    """Lock the user's row, or raise a 401 if the password has changed since `user` was read.
+
+    A request that checked the old password therefore cannot complete after a reset.
+    """
+    users = User.objects.select_for_update(no_key=True).filter(id=user.id, password=user.password)
+    if not users.exists():
+        raise SignInExpired
+
+
 def start_sign_in(user: User) -> TokenPair:
     with bypass_row_security():
+        lock_user(user)
         return issue_tokens(SignIn.objects.create(user=user))
 
 

@@ -1,5 +1,7 @@
 """The parts of a mail. One text and one HTML template render them, so all values are plain text."""
 
+from urllib.parse import urlencode
+
 import msgspec
 from django.conf import settings
 
@@ -31,6 +33,7 @@ class Message(msgspec.Struct):
     reply_to: str = ""
 
 
-def build_app_url(route_path: str) -> str:
+def build_app_url(route_path: str, **query: str) -> str:
     """Return the link to a screen. `route_path` has no leading slash."""
-    return f"{settings.PUBLIC_URL}/app/{route_path}"
+    url = f"{settings.PUBLIC_URL}/app/{route_path}"
+    return f"{url}?{urlencode(query)}" if query else url

@@ -23,3 +23,13 @@ class OutgoingMail(BaseModel):
     message = EncryptedMessageField()
     attempt_count = models.PositiveSmallIntegerField(default=0)
     next_attempt_at = models.DateTimeField(default=timezone.now, db_index=True)
+
+
+class MailedModel(models.Model):
+    """A record with the delivery status of its mail. Its app handles `delivery_attempted`."""
+
+    mail_id = models.UUIDField(null=True, editable=False, db_index=True)
+    delivery_status = models.CharField(choices=DeliveryStatus, default=DeliveryStatus.QUEUED)
+
+    class Meta:
+        abstract = True

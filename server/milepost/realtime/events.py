@@ -53,6 +53,11 @@ def publish_resource_change(fleet_id: UUID, resource: str) -> None:
     publish_fleet_event(fleet_id, "change", {"fleetId": fleet_id, "resource": resource})
 
 
+def publish_user_change(user_id: UUID, resource: str) -> None:
+    """Like `publish_resource_change`, for the open apps of one user."""
+    publish_user_event(user_id, "change", {"fleetId": None, "resource": resource})
+
+
 def publish_access_change(user_id: UUID | str) -> None:
     """Make the socket servers recheck the sign-ins and memberships of `user_id`."""
     transaction.on_commit(lambda: get_redis().publish(ACCESS_CHANNEL, str(user_id)), robust=True)

@@ -36,6 +36,8 @@ class Client(NamedTuple):
 clients_by_socket_id: dict[str, Client] = {}
 # Serializes room updates, so that an older query result cannot overwrite a newer one.
 room_lock = asyncio.Lock()
+# The event loop holds only weak references to its tasks.
+background_tasks: set[asyncio.Task[None]] = set()
 
 socket_server = socketio.AsyncServer(
     async_mode="asgi",
@@ -136,7 +138,7 @@ async def run_access_listener() -> None:
 
 
 def start_access_listener() -> None:
-    socket_server.start_background_task(run_access_listener)
+    background_tasks.add(asyncio.create_task(run_access_listener()))
 
 
 socket_server.on("connect", handle_connect)
