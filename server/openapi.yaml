@@ -205,6 +205,71 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /auth/change-password:
+    post:
+      operationId: authChangePasswordCreate
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/delete-account:
+    post:
+      operationId: authDeleteAccountCreate
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/forgot-password:
+    post:
+      operationId: authForgotPasswordCreate
+      description: Mail a reset code. The response is the same for an unknown address.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /auth/login:
     post:
       operationId: authLoginCreate
@@ -276,6 +341,47 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /auth/resend-verification:
+    post:
+      operationId: authResendVerificationCreate
+      tags:
+      - auth
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/reset-password:
+    post:
+      operationId: authResetPasswordCreate
+      description: A route that takes no access token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /auth/signup:
     post:
       operationId: authSignupCreate
@@ -295,6 +401,28 @@ paths:
               schema:
                 $ref: '#/components/schemas/TokenPair'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/verify-email:
+    post:
+      operationId: authVerifyEmailCreate
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -347,6 +475,86 @@ paths:
               schema:
                 $ref: '#/components/schemas/Fleet'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /fleets/{fleetId}:
+    get:
+      operationId: fleetsRetrieve
+      parameters:
+      - in: path
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fleets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Fleet'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: fleetsPartialUpdate
+      parameters:
+      - in: path
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fleets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedFleetRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Fleet'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: fleetsDestroy
+      parameters:
+      - in: path
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - fleets
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1212,6 +1420,114 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /invites:
+    get:
+      operationId: invitesList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedInviteList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: invitesCreate
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewInviteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /invites/{inviteId}:
+    delete:
+      operationId: invitesDestroy
+      parameters:
+      - in: path
+        name: inviteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /invites/{inviteId}/resend:
+    post:
+      operationId: invitesResendCreate
+      parameters:
+      - in: path
+        name: inviteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /maintenance:
     get:
       operationId: maintenanceList
@@ -1492,6 +1808,188 @@ paths:
               schema:
                 $ref: '#/components/schemas/User'
           description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/invites:
+    get:
+      operationId: meInvitesList
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReceivedInviteList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/invites/{inviteId}/accept:
+    post:
+      operationId: meInvitesAcceptCreate
+      parameters:
+      - in: path
+        name: inviteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Fleet'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/invites/{inviteId}/decline:
+    post:
+      operationId: meInvitesDeclineCreate
+      parameters:
+      - in: path
+        name: inviteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /me/invites/verify-link:
+    post:
+      operationId: meInvitesVerifyLinkCreate
+      description: Verify the user's address with the token in an invitation mail's
+        link.
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteLinkRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /members:
+    get:
+      operationId: membersList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: fleetId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMemberList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /members/{memberId}:
+    patch:
+      operationId: membersPartialUpdate
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: membersDestroy
+      description: Remove a member as an owner, or leave the fleet.
+      parameters:
+      - in: path
+        name: memberId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: Error
           content:
@@ -1843,6 +2341,58 @@ paths:
             text/csv:
               schema:
                 type: string
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /tickets:
+    get:
+      operationId: ticketsList
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - tickets
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTicketList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    post:
+      operationId: ticketsCreate
+      tags:
+      - tickets
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TicketRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ticket'
           description: ''
         default:
           description: Error
@@ -2476,6 +3026,17 @@ components:
       required:
       - code
       - message
+    CodeRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        code:
+          type: string
+          minLength: 6
+          maxLength: 6
+      required:
+      - code
     CredentialsRequest:
       type: object
       description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
@@ -2517,6 +3078,18 @@ components:
       - lat
       - lon
       - address
+    EmailRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     Fleet:
       type: object
       properties:
@@ -2987,6 +3560,76 @@ components:
       required:
       - acceptedCount
       - rejections
+    Invite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        fleetId:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        role:
+          enum:
+          - owner
+          - member
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `member` - Member
+          x-spec-enum-id: ab0accf6ca6082d0
+          readOnly: true
+        deliveryStatus:
+          enum:
+          - queued
+          - retrying
+          - sent
+          - failed
+          type: string
+          description: |-
+            * `queued` - Queued
+            * `retrying` - Retrying
+            * `sent` - Sent
+            * `failed` - Not delivered
+          x-spec-enum-id: e1310ce5021fd29b
+          readOnly: true
+        isExpired:
+          type: boolean
+          readOnly: true
+        expiresAt:
+          type: string
+          format: date-time
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - deliveryStatus
+      - email
+      - expiresAt
+      - fleetId
+      - id
+      - isExpired
+      - role
+    InviteLinkRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - token
     MaintenancePlan:
       title: MaintenancePlan
       type: object
@@ -3145,6 +3788,49 @@ components:
       - planCount
       - dueSoonCount
       - overdueCount
+    Member:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        fleetId:
+          type: string
+          format: uuid
+          readOnly: true
+        userId:
+          type: string
+          format: uuid
+          readOnly: true
+        email:
+          type: string
+          format: email
+          readOnly: true
+        displayName:
+          type: string
+          readOnly: true
+        role:
+          enum:
+          - owner
+          - member
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `member` - Member
+          x-spec-enum-id: ab0accf6ca6082d0
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - displayName
+      - email
+      - fleetId
+      - id
+      - role
+      - userId
     NewFuelEntryRequest:
       type: object
       description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
@@ -3262,6 +3948,32 @@ components:
       - fleetId
       - kind
       - name
+    NewInviteRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        fleetId:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        role:
+          enum:
+          - owner
+          - member
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `member` - Member
+          x-spec-enum-id: ab0accf6ca6082d0
+          default: member
+      required:
+      - email
+      - fleetId
     NewPlanRequest:
       type: object
       description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
@@ -3467,6 +4179,117 @@ components:
           type:
           - string
           - 'null'
+    PaginatedInviteList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invite'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedMemberList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Member'
+        next:
+          type:
+          - string
+          - 'null'
+    PaginatedTicketList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ticket'
+        next:
+          type:
+          - string
+          - 'null'
+    PasswordChangeRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - currentPassword
+      - newPassword
+    PasswordRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - password
+    PasswordResetRequest:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+        code:
+          type: string
+          minLength: 6
+          maxLength: 6
+      required:
+      - code
+      - email
+      - password
+    PatchedFleetRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+        unit:
+          enum:
+          - km
+          - mi
+          type: string
+          description: |-
+            * `km` - Km
+            * `mi` - Mile
+          x-spec-enum-id: cfe912b5d3f1186b
     PatchedFuelEntryValuesRequest:
       type: object
       description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
@@ -3563,6 +4386,18 @@ components:
           type: boolean
         alertOnExit:
           type: boolean
+    PatchedMemberRequest:
+      type: object
+      properties:
+        role:
+          enum:
+          - owner
+          - member
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `member` - Member
+          x-spec-enum-id: ab0accf6ca6082d0
     PatchedNotificationPreferencesRequest:
       type: object
       properties:
@@ -3914,6 +4749,58 @@ components:
           maxLength: 4096
       required:
       - token
+    ReceivedInvite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        fleetName:
+          type: string
+        role:
+          enum:
+          - owner
+          - member
+          type: string
+          description: |-
+            * `owner` - Owner
+            * `member` - Member
+          x-spec-enum-id: ab0accf6ca6082d0
+        inviterName:
+          type: string
+        inviterEmail:
+          type: string
+          format: email
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - fleetName
+      - id
+      - inviterEmail
+      - inviterName
+      - role
+    ReceivedInviteList:
+      type: object
+      description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
+        by camelCase key.'
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceivedInvite'
+        next:
+          type:
+          - string
+          - 'null'
+        isVerificationRequired:
+          type: boolean
+      required:
+      - isVerificationRequired
+      - next
+      - results
     RefreshTokenRequest:
       type: object
       description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks
@@ -4045,6 +4932,9 @@ components:
           type: string
           minLength: 1
           maxLength: 128
+        displayName:
+          type: string
+          maxLength: 60
       required:
       - email
       - password
@@ -4109,6 +4999,52 @@ components:
       - lon
       - address
       - isEngineRunning
+    Ticket:
+      type: object
+      properties:
+        number:
+          type: integer
+          readOnly: true
+        subject:
+          type: string
+          maxLength: 120
+        message:
+          type: string
+          maxLength: 5000
+        status:
+          enum:
+          - open
+          - closed
+          type: string
+          description: |-
+            * `open` - Open
+            * `closed` - Closed
+          x-spec-enum-id: da18659620c74b54
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - message
+      - number
+      - status
+      - subject
+    TicketRequest:
+      type: object
+      properties:
+        subject:
+          type: string
+          minLength: 1
+          maxLength: 120
+        message:
+          type: string
+          minLength: 1
+          maxLength: 5000
+      required:
+      - message
+      - subject
     TokenPair:
       type: object
       description: '`validated_data` is snake_case. DRF finds `validate_<field>` hooks

@@ -43,7 +43,7 @@ def build_invitation_mail(invitation: Invitation) -> MailContent:
             f"{sender} invited you to see this fleet’s live map, trips and reports.",
             ROLE_DESCRIPTIONS[Role(invitation.role)],
         ],
-        action=Action("View invite", build_app_url("invites", token=token)),
+        action=Action("View invite", build_app_url("invites", token=token, email=invitation.email)),
         footnote=(
             f"Sign in or create an account as {invitation.email} within "
             f"{INVITATION_LIFETIME.days} days. If you did not expect this invite, ignore it."

@@ -34,7 +34,7 @@ def get_publisher() -> Any:
     )
 
 
-def publish_event(event: str, payload: object, room: str) -> None:
+def publish_event(event: str, payload: object, room: str | list[str]) -> None:
     transaction.on_commit(
         lambda: get_publisher().emit(event, msgspec.to_builtins(payload), room=room), robust=True
     )

@@ -20,7 +20,7 @@ def invite_id(owner_client, fleet):
 
 @pytest.fixture
 def link_token(invite_id):
-    return re.search(r"/app/invites\?token=(\S+)", deliver_mail()[-1].body)[1]
+    return re.search(r"/app/invites\?token=([^&]+)", deliver_mail()[-1].body)[1]
 
 
 @pytest.fixture
