@@ -1,9 +1,14 @@
+import { seedAccounts } from './accounts';
 import type { SeedModule } from './context';
 import { seedGeofences } from './geofences';
 import { seedPlaces } from './places';
 
 /** These run in order before the first fix, so that they apply to the history. */
-export const MODULES_BEFORE_HISTORY: SeedModule[] = [seedPlaces, seedGeofences];
+export const MODULES_BEFORE_HISTORY: SeedModule[] = [
+  seedAccounts,
+  seedPlaces,
+  seedGeofences,
+];
 
 /** These run in order once the history is evaluated. */
 export const MODULES_AFTER_HISTORY: SeedModule[] = [];

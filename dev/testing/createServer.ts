@@ -42,6 +42,11 @@ export function createServer(fields: Partial<ServerData> = {}): TestServer {
   server.handle('post', '/auth/refresh', () => createTokens(data.user));
   server.handle('post', '/auth/logout', () => {});
   server.handle('get', '/me', () => data.user);
+  server.handle('get', '/me/invites', () => ({
+    results: [],
+    next: null,
+    isVerificationRequired: false,
+  }));
   server.handle('get', '/fleets', () => ({ results: data.fleets, next: null }));
   server.handle('post', '/fleets', ({ body }) => {
     const fleet = buildFleet({ ...body, id: randomUUID() });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useOfflineQueueSync } from '../api/offlineQueue';
 import { useConnection } from '../api/useConnection';
 import { usePushNotifications } from '../notifications/usePushNotifications';
+import { useInviteOffer } from '../screens/fleets/useInviteOffer';
 import { type Account, AccountContext } from '../store/account';
 import { useSession } from '../store/session';
 import { useTheme } from '../theme';
@@ -19,6 +20,7 @@ function SignedInServices() {
   useConnection();
   useOfflineQueueSync();
   usePushNotifications();
+  useInviteOffer();
   return null;
 }
 

@@ -11,6 +11,26 @@ export const auth = {
   signUpLink: 'Create an account',
   signUpTitle: 'Get started',
   signUpSubtitle: 'For two cars or two thousand trucks.',
+  newPassword: 'New password',
+  backToSignIn: 'Back to sign in',
+  forgot: {
+    link: 'Forgot password?',
+    title: 'Reset password',
+    subtitle: 'Enter your address, and we’ll e-mail you a code.',
+    submit: 'Send code',
+  },
+  reset: {
+    title: 'Check your inbox',
+    subtitle: 'If {{email}} has an account, a 6-digit code is on its way.',
+    submit: 'Save and sign in',
+  },
+  code: {
+    label: 'Code',
+    placeholder: '6 digits',
+    invalid: 'Enter the 6 digits from the e-mail.',
+    resend: 'Send a new code',
+    resent: 'New code sent',
+  },
   server: {
     title: 'Your Milepost server',
     choose: 'Choose your server',

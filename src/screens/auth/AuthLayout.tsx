@@ -9,7 +9,7 @@ interface AuthLayoutProps {
   pageTitle?: string;
   subtitle: string;
   /** The link at the foot of the screen. */
-  alternative: { prompt?: string; label: string; onPress(): void };
+  alternative?: { prompt?: string; label: string; onPress(): void };
   children: ReactNode;
 }
 
@@ -52,18 +52,20 @@ export function AuthLayout({
           </View>
           {children}
         </View>
-        <Touchable
-          aria-label={alternative.label}
-          onPress={alternative.onPress}
-          style={styles.alternative}
-        >
-          <Text color="textMuted" align="center">
-            {alternative.prompt && `${alternative.prompt} `}
-            <Text weight="medium" color="accentText">
-              {alternative.label}
+        {alternative && (
+          <Touchable
+            aria-label={alternative.label}
+            onPress={alternative.onPress}
+            style={styles.alternative}
+          >
+            <Text color="textMuted" align="center">
+              {alternative.prompt && `${alternative.prompt} `}
+              <Text weight="medium" color="accentText">
+                {alternative.label}
+              </Text>
             </Text>
-          </Text>
-        </Touchable>
+          </Touchable>
+        )}
       </ScrollView>
     </KeyboardAvoidingView>
   );

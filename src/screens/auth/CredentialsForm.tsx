@@ -1,34 +1,38 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import * as z from 'zod/mini';
 import type { Schemas } from '../../api/types';
-import { Button, FormError, FormTextField } from '../../components';
+import { Button, FormError } from '../../components';
+import { spacing } from '../../theme';
 import { createEmailSchema, createSubmitHandler } from '../../utils/forms';
+import { createPasswordSchema, EmailField, PasswordField } from './fields';
 
 interface CredentialsFormProps {
   submitLabel: string;
+  defaultEmail?: string;
   isNewPassword?: boolean;
   onSubmit(credentials: Schemas['CredentialsRequest']): Promise<void>;
-  /** Shown between the password and the button. */
-  children?: ReactNode;
+  onForgotPassword?(email: string): void;
 }
 
 export function CredentialsForm({
   submitLabel,
+  defaultEmail = '',
   isNewPassword,
   onSubmit,
-  children,
+  onForgotPassword,
 }: CredentialsFormProps) {
   const { t } = useTranslation();
-  const schema = z.object({
-    email: createEmailSchema(),
-    password: z.string().check(z.minLength(1, t('validation.required'))),
-  });
   const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { email: '', password: '' },
+    resolver: zodResolver(
+      z.object({
+        email: createEmailSchema(),
+        password: createPasswordSchema(),
+      }),
+    ),
+    defaultValues: { email: defaultEmail, password: '' },
   });
   const submitForm = createSubmitHandler(form, onSubmit, {
     duplicate_email: 'email',
@@ -36,31 +40,27 @@ export function CredentialsForm({
 
   return (
     <>
-      <FormTextField
+      <EmailField
         control={form.control}
         name="email"
-        label={t('auth.email')}
-        icon="envelope"
-        placeholder={t('auth.emailPlaceholder')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <FormTextField
+      <PasswordField
         control={form.control}
         name="password"
-        label={t('auth.password')}
-        icon="lock"
-        isPassword
-        hint={isNewPassword ? t('auth.passwordHint') : undefined}
-        autoComplete={isNewPassword ? 'new-password' : 'current-password'}
+        isNew={isNewPassword}
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
-      {children}
+      {onForgotPassword && (
+        <Button
+          variant="text"
+          label={t('auth.forgot.link')}
+          onPress={() => onForgotPassword(form.getValues('email'))}
+          style={styles.forgotLink}
+        />
+      )}
       <FormError control={form.control} />
       <Button
         label={submitLabel}
@@ -70,3 +70,7 @@ export function CredentialsForm({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  forgotLink: { alignSelf: 'flex-end', marginVertical: -spacing.sm },
+});

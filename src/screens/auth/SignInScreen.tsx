@@ -1,14 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { signIn } from '../../api/account';
+import type { ScreenProps } from '../../navigation/routeDefinitions';
 import { getPlatform } from '../../platform';
 import { AuthLayout } from './AuthLayout';
 import { CredentialsForm } from './CredentialsForm';
+import type { AuthRoutes } from './routes';
 import { ServerAddress } from './ServerAddress';
 
-export function SignInScreen() {
+export function SignInScreen({
+  navigation,
+  route,
+}: ScreenProps<AuthRoutes, 'SignIn'>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   return (
     <AuthLayout
       title={t('appName')}
@@ -17,10 +20,17 @@ export function SignInScreen() {
       alternative={{
         prompt: t('auth.signUpPrompt'),
         label: t('auth.signUpLink'),
-        onPress: () => navigation.navigate('SignUp'),
+        onPress: () => navigation.navigate('SignUp', route.params),
       }}
     >
-      <CredentialsForm submitLabel={t('auth.signIn')} onSubmit={signIn} />
+      <CredentialsForm
+        submitLabel={t('auth.signIn')}
+        defaultEmail={route.params?.email}
+        onSubmit={signIn}
+        onForgotPassword={email =>
+          navigation.navigate('ForgotPassword', { email })
+        }
+      />
       {getPlatform().server.isConfigurable && <ServerAddress />}
     </AuthLayout>
   );

@@ -7,6 +7,7 @@ import type { AuthRoutes } from './routes';
 
 export function SignUpScreen({
   navigation,
+  route,
 }: ScreenProps<AuthRoutes, 'SignUp'>) {
   const { t } = useTranslation();
   return (
@@ -16,11 +17,12 @@ export function SignUpScreen({
       alternative={{
         prompt: t('auth.signInPrompt'),
         label: t('auth.signIn'),
-        onPress: () => navigation.popTo('SignIn'),
+        onPress: () => navigation.popTo('SignIn', route.params),
       }}
     >
       <CredentialsForm
         submitLabel={t('auth.signUp')}
+        defaultEmail={route.params?.email}
         isNewPassword
         onSubmit={signUp}
       />

@@ -1,36 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import timeZoneNames from '@vvo/tzdb/time-zones-names.json';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import type { Schemas } from '../../api/types';
 import {
-  Button,
-  FormError,
   FormSelectField,
   FormTextField,
-  type Option,
+  useDiscardGuard,
 } from '../../components';
 import { createSubmitHandler, createTextSchema } from '../../utils/forms';
+import { SubmitFooter } from '../account/SubmitFooter';
+import { listTimeZones } from './timeZones';
 
 const UNITS = ['km', 'mi'] as const;
 
 type FleetSettings = Schemas['FleetRequest'];
-
-/** `currentName` can be an alias that the list lacks, such as the device's Asia/Calcutta. */
-function listTimeZones(currentName: string): Option[] {
-  return [...new Set([currentName, ...timeZoneNames, 'UTC'])].map(name => {
-    const [city = name, ...regions] = name
-      .replaceAll('_', ' ')
-      .split('/')
-      .reverse();
-    return {
-      value: name,
-      label: city,
-      description: regions.join(', ') || undefined,
-    };
-  });
-}
 
 interface FleetFormProps {
   defaultValues: FleetSettings;
@@ -50,7 +34,12 @@ export function FleetForm({
     unit: z.enum(UNITS),
   });
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
-  const { control } = form;
+  const { control, formState } = form;
+  useDiscardGuard(formState.isDirty && !formState.isSubmitting);
+  const submitForm = createSubmitHandler(form, async settings => {
+    await onSubmit(settings);
+    form.reset(settings);
+  });
   return (
     <>
       <FormTextField
@@ -79,11 +68,10 @@ export function FleetForm({
           label: t(`fleets.units.${value}`),
         }))}
       />
-      <FormError control={control} />
-      <Button
+      <SubmitFooter
+        control={control}
         label={submitLabel}
-        isBusy={form.formState.isSubmitting}
-        onPress={createSubmitHandler(form, onSubmit)}
+        onSubmit={submitForm}
       />
     </>
   );

@@ -1,8 +1,13 @@
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
+import { AcceptInviteScreen } from './AcceptInviteScreen';
 import { CreateFleetScreen } from './CreateFleetScreen';
+import { FleetSettingsScreen } from './FleetSettingsScreen';
 
 export type FleetsRoutes = {
   CreateFleet: undefined;
+  FleetSettings: undefined;
+  /** The parameters come from the link in an invitation mail. */
+  AcceptInvite: { token?: string; email?: string } | undefined;
 };
 
 export const fleetsRoutes: RouteDefinitions<FleetsRoutes> = {
@@ -10,5 +15,16 @@ export const fleetsRoutes: RouteDefinitions<FleetsRoutes> = {
     path: 'fleets/new',
     access: 'signedIn',
     component: CreateFleetScreen,
+  },
+  FleetSettings: {
+    path: 'settings/fleet',
+    access: 'owner',
+    component: FleetSettingsScreen,
+  },
+  // It stays open, with its token, while the recipient signs in or signs up.
+  AcceptInvite: {
+    path: 'invites',
+    access: 'anyone',
+    component: AcceptInviteScreen,
   },
 };

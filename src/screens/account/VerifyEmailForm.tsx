@@ -1,0 +1,42 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod/mini';
+import { resendVerificationCode, verifyEmail } from '../../api/account';
+import { StateMessage } from '../../components';
+import { useUser } from '../../store/account';
+import { createSubmitHandler } from '../../utils/forms';
+import { CodeField, createCodeSchema } from '../auth/fields';
+import { ResendCodeButton } from '../auth/ResendCodeButton';
+import { SubmitFooter } from './SubmitFooter';
+
+/** Asks for the mailed code. On success, `useUser().isEmailVerified` becomes true. */
+export function VerifyEmailForm({ title }: { title: string }) {
+  const { t } = useTranslation();
+  const { email } = useUser();
+  const form = useForm({
+    resolver: zodResolver(z.object({ code: createCodeSchema() })),
+    defaultValues: { code: '' },
+  });
+  const submitForm = createSubmitHandler(form, verifyEmail);
+  return (
+    <StateMessage
+      icon="envelope-open-text"
+      title={title}
+      message={t('account.verify.message', { email })}
+    >
+      <CodeField
+        control={form.control}
+        name="code"
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+      />
+      <SubmitFooter
+        control={form.control}
+        label={t('account.verify.submit')}
+        onSubmit={submitForm}
+      />
+      <ResendCodeButton sendCode={resendVerificationCode} />
+    </StateMessage>
+  );
+}
