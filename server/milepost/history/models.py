@@ -69,6 +69,10 @@ class VehicleDailySummary(models.Model):
     stop_count = models.IntegerField(default=0)
     max_speed_kmh = models.FloatField(default=0)
 
+    class Meta:
+        # A report reads a few days of a whole fleet.
+        indexes = [models.Index(fields=["date"], name="summary_by_date")]
+
 
 class StaleSummaryRange(models.Model):
     """A request to rebuild the daily summaries that overlap a time range."""

@@ -19,7 +19,9 @@ def test_trips_equal_the_reference(fixes):
 
     trips = run_rules(fixes).trips
 
-    assert [(trip.start.ts, trip.end.ts, trip.distance_km, trip.max_speed_kmh) for trip in trips] == [
+    assert [
+        (trip.start.ts, trip.end.ts, trip.distance_km, trip.max_speed_kmh) for trip in trips
+    ] == [
         (start, end, approx(distance_km), approx(max_speed_kmh))
         for start, end, distance_km, max_speed_kmh in expected_trips
     ]

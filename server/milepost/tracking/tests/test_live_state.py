@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from milepost.geofences.tests.factories import GeofenceFactory
 from milepost.testing.trackers import build_fix, get_past_time, send_fixes
 from milepost.tracking.models import Position
 
@@ -31,3 +32,11 @@ def test_fix_is_published_to_the_fleet_room(vehicle, socket_events):
 
     [event] = [event for event in socket_events if event.name == "position"]
     assert (event.room, event.payload[0]["lastLat"]) == (f"fleet:{vehicle.fleet_id}", 52.5)
+
+
+def test_vehicle_shows_its_address(owner_client, vehicle):
+    GeofenceFactory(fleet=vehicle.fleet, name="Depot")
+
+    send_fixes(vehicle, build_fix(vehicle))
+
+    assert owner_client.get(f"/vehicles/{vehicle.id}").json()["address"] == "Depot"

@@ -4,6 +4,7 @@ import time_machine
 from milepost.testing.trackers import build_fix, get_past_time, send_fixes
 from milepost.tracking.models import LiveState, UptimePeriod
 from milepost.tracking.offline import mark_offline_vehicles
+from milepost.tracking.tests.uploads import list_alerts
 
 
 def receive_fix(vehicle, minutes_ago):
@@ -47,3 +48,43 @@ def test_next_fix_ends_the_offline_state(vehicle):
     receive_fix(vehicle, 0)
 
     assert LiveState.objects.get().is_online is True
+
+
+def test_offline_vehicle_raises_one_alert(vehicle):
+    create_uptime(60, 0)
+    receive_fix(vehicle, 16)
+
+    mark_offline_vehicles()
+    mark_offline_vehicles()
+
+    assert list_alerts("type", "resolved_at") == [("device_offline", None)]
+
+
+def test_next_fix_resolves_the_alert(vehicle):
+    create_uptime(60, 0)
+    receive_fix(vehicle, 16)
+    mark_offline_vehicles()
+
+    receive_fix(vehicle, 0)
+
+    assert list_alerts("resolved_at") == [LiveState.objects.get().last_received_at]
+
+
+def test_tracker_with_a_slow_clock_stays_online(vehicle):
+    create_uptime(60, 0)
+    send_fixes(vehicle, build_fix(vehicle, get_past_time(minutes=20)))
+
+    mark_offline_vehicles()
+
+    assert (LiveState.objects.get().is_online, list_alerts("type")) == (True, [])
+
+
+def test_vehicle_without_a_fix_raises_no_alert(vehicle):
+    create_uptime(60, 0)
+    LiveState.objects.create(
+        vehicle=vehicle, is_online=True, last_received_at=get_past_time(minutes=16)
+    )
+
+    mark_offline_vehicles()
+
+    assert list_alerts("type") == []
