@@ -8,6 +8,7 @@ import {
   type Fix,
 } from '../../dev/client/ingest';
 import { createMailbox } from '../../dev/client/mailbox';
+import { addMember } from '../../dev/client/members';
 import { getTestStack } from '../../dev/stack/settings';
 
 export const stack = getTestStack();
@@ -46,6 +47,13 @@ export function createFleet(
       ...fields,
     },
   });
+}
+
+/** Invites a new account and accepts, which also verifies both e-mail addresses. */
+export async function createMember(owner: Account, fleet: Schemas['Fleet']) {
+  const member = await createAccount();
+  await addMember(mailbox, owner.api, member.api, { fleetId: fleet.id });
+  return member;
 }
 
 export async function createVehicle(

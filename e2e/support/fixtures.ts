@@ -5,6 +5,7 @@ import { collectConsoleErrors } from './consoleErrors';
 import {
   createAccount,
   createFleet,
+  createMember,
   createVehicle,
   type TrackedVehicle,
 } from './factories';
@@ -13,6 +14,7 @@ type Fixtures = {
   /** A new account. It has no fleet unless the test also uses `fleet`. */
   owner: Account;
   fleet: Schemas['Fleet'];
+  member: Account;
   /** A vehicle of `fleet` that has no fix yet. */
   vehicle: TrackedVehicle;
 };
@@ -26,6 +28,8 @@ export const test = base.extend<Fixtures>({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   owner: async ({}, provide) => provide(await createAccount()),
   fleet: async ({ owner }, provide) => provide(await createFleet(owner)),
+  member: async ({ owner, fleet }, provide) =>
+    provide(await createMember(owner, fleet)),
   vehicle: async ({ owner, fleet }, provide) =>
     provide(await createVehicle(owner, fleet)),
 });
