@@ -6,7 +6,8 @@ export async function pressControl(
   role = 'button',
 ): Promise<void> {
   const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // The handler's own promise is not awaited: it can wait for the user's next action.
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function enterText(label: string, text: string): Promise<void> {

@@ -18,3 +18,25 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: id => clearInterval(id),
 });
+
+// Logged by @gorhom/bottom-sheet, which passes dependency arrays to Reanimated's hooks.
+const LIBRARY_WARNING = /Dependencies should only be used on the web/;
+
+let consoleMessages = [];
+
+for (const level of ['error', 'warn']) {
+  console[level] = (...parts) => {
+    const message = require('node:util').format(...parts);
+    if (!LIBRARY_WARNING.test(message)) {
+      consoleMessages.push(new Error(message).stack);
+    }
+  };
+}
+
+afterEach(() => {
+  const [firstMessage] = consoleMessages;
+  consoleMessages = [];
+  if (firstMessage) {
+    throw new Error(`The test logged to the console: ${firstMessage}`);
+  }
+});
