@@ -9,7 +9,7 @@ module.exports = {
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@react-navigation|standard-navigation|@gorhom|@rnmapbox|@dr.pogodin|@hookform|supercluster|kdbush|uuid))',
+    'node_modules/(?!(@react-native|react-native|@react-navigation|standard-navigation|@gorhom|@rnmapbox|@dr.pogodin|@formatjs|@hookform|supercluster|kdbush|uuid))',
   ],
   testTimeout: 60_000,
 };

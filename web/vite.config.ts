@@ -2,6 +2,7 @@ import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
+import { subsetFonts } from './subsetFonts';
 
 const ROOT = path.resolve(__dirname, '..');
 const EXTENSIONS = ['.tsx', '.ts', '.jsx', '.mjs', '.js'];
@@ -42,7 +43,7 @@ export default defineConfig(({ mode }) => ({
   cacheDir: path.join(ROOT, '.cache/vite'),
   envDir: ROOT,
   envPrefix: 'APP_',
-  plugins: [compileWorklets(), react()],
+  plugins: [compileWorklets(), subsetFonts(path.join(ROOT, 'src')), react()],
   define: { __DEV__: String(mode !== 'production'), global: 'globalThis' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

@@ -33,7 +33,7 @@ export function useConnection(): void {
 
   useEffect(() => {
     const timer = setInterval(
-      () => refetchResources('vehicles'),
+      () => refetchResources('vehicles', 'alerts'),
       isConnected ? CONNECTED_POLL_INTERVAL_MS : DISCONNECTED_POLL_INTERVAL_MS,
     );
     return () => clearInterval(timer);

@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#151314</color>
+</resources>

@@ -1,0 +1,4 @@
+<resources>
+    <color name="accent">#08820E</color>
+    <color name="background">#FFFFFF</color>
+</resources>
