@@ -2,7 +2,6 @@ from datetime import datetime, timedelta
 
 import pytest
 from msgspec.structs import replace
-from pytest import approx
 
 from milepost.geofences.tests.factories import GeofenceFactory
 from milepost.rules.tests.tracks import Track
@@ -28,7 +27,7 @@ def test_totals_separate_driving_from_idling(member_client, vehicle):
     upload_fixes(vehicle, start_past_track().drive(300).idle(240).drive(300, 72).park(400).fixes)
 
     assert get_history(member_client, vehicle)["totals"] == {
-        "distanceKm": approx(9),
+        "distanceKm": pytest.approx(9),
         "tripCount": 1,
         "drivingSeconds": 600,
         "idleSeconds": 240,
@@ -143,7 +142,7 @@ def test_rejected_fix_leaves_the_trip_unchanged(member_client, vehicle):
 
     [trip] = get_history(member_client, vehicle)["trips"]
 
-    assert trip["distanceKm"] == approx(2)
+    assert trip["distanceKm"] == pytest.approx(2)
 
 
 def test_vehicle_without_fixes_has_an_empty_history(member_client, vehicle):

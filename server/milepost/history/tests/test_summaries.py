@@ -2,7 +2,6 @@ from datetime import timedelta
 
 import pytest
 from django.utils import timezone
-from pytest import approx
 
 from milepost.history.models import VehicleDailySummary
 from milepost.history.tasks import rebuild_stale_summaries
@@ -27,7 +26,7 @@ def get_summaries(field):
 def test_trip_across_midnight_is_split_between_its_days(vehicle, parked_seconds):
     upload_fixes(vehicle, start_track(30).drive(3600, 60).park(parked_seconds).fixes)
 
-    assert get_summaries("distance_km") == approx({FIRST_DAY: 30, SECOND_DAY: 30})
+    assert get_summaries("distance_km") == pytest.approx({FIRST_DAY: 30, SECOND_DAY: 30})
 
 
 def test_trip_across_midnight_is_in_the_history_of_both_days(member_client, vehicle):
@@ -35,13 +34,15 @@ def test_trip_across_midnight_is_in_the_history_of_both_days(member_client, vehi
 
     days = [get_history(member_client, vehicle, ts, ts + DAY) for ts in (MIDNIGHT - DAY, MIDNIGHT)]
 
-    assert [[trip["distanceKm"] for trip in day["trips"]] for day in days] == [[approx(60)]] * 2
+    assert [[trip["distanceKm"] for trip in day["trips"]] for day in days] == [
+        [pytest.approx(60)]
+    ] * 2
 
 
 def test_split_follows_the_distance_and_not_the_time(vehicle):
     upload_fixes(vehicle, start_track(30).drive(1800, 20).drive(1800, 70).park(400).fixes)
 
-    assert get_summaries("distance_km") == approx({FIRST_DAY: 10, SECOND_DAY: 35})
+    assert get_summaries("distance_km") == pytest.approx({FIRST_DAY: 10, SECOND_DAY: 35})
 
 
 def test_trip_counts_on_the_day_of_its_start(vehicle):

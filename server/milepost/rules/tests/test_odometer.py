@@ -1,5 +1,4 @@
 import pytest
-from pytest import approx
 
 from milepost.rules.odometer import (
     Odometer,
@@ -47,7 +46,7 @@ def test_elapsed_time_allows_a_larger_rise():
 
 @pytest.mark.parametrize("readings_km", [[None] * 3, [9.7] * 3, [9.7, 0.2, 0.1]])
 def test_gps_distance_covers_absent_unchanged_and_ignored_readings(readings_km):
-    assert apply_readings(Odometer(9.7), readings_km, driven_km=1) == approx(11.7)
+    assert apply_readings(Odometer(9.7), readings_km, driven_km=1) == pytest.approx(11.7)
 
 
 def test_accepted_reading_does_not_lower_the_gps_value():

@@ -1,8 +1,8 @@
 from bisect import bisect_left
 
 import msgspec
+import pytest
 from hypothesis import given, settings
-from pytest import approx
 
 from milepost.rules.engine import RuleState, copy_state
 from milepost.rules.records import build_route_point
@@ -22,7 +22,7 @@ def test_trips_equal_the_reference(fixes):
     assert [
         (trip.start.ts, trip.end.ts, trip.distance_km, trip.max_speed_kmh) for trip in trips
     ] == [
-        (start, end, approx(distance_km), approx(max_speed_kmh))
+        (start, end, pytest.approx(distance_km), pytest.approx(max_speed_kmh))
         for start, end, distance_km, max_speed_kmh in expected_trips
     ]
 
@@ -59,8 +59,8 @@ def test_simplified_route_reproduces_position_and_speed(fixes):
         fraction = (sample.ts - before.ts) / (after.ts - before.ts)
         lat = before.lat + fraction * (after.lat - before.lat)
         speed_kmh = before.speed_kmh + fraction * (after.speed_kmh - before.speed_kmh)
-        assert lat == approx(sample.lat, abs=TOLERANCE_M / METRES_PER_DEGREE)
-        assert speed_kmh == approx(sample.speed, abs=TOLERANCE_M / METRES_PER_KMH + 1e-6)
+        assert lat == pytest.approx(sample.lat, abs=TOLERANCE_M / METRES_PER_DEGREE)
+        assert speed_kmh == pytest.approx(sample.speed, abs=TOLERANCE_M / METRES_PER_KMH + 1e-6)
 
 
 def test_state_stays_small_during_a_long_trip():

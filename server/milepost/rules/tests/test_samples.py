@@ -1,5 +1,4 @@
 import pytest
-from pytest import approx
 
 from milepost.rules.tests.tracks import Track, get_time, run_rules
 
@@ -11,13 +10,13 @@ def get_marker(track):
 def test_missing_speed_is_derived_from_the_previous_fix():
     track = Track().add_fix(None).skip(10, km=0.1).add_fix(None)
 
-    assert get_marker(track).sample.speed_kmh == approx(36)
+    assert get_marker(track).sample.speed_kmh == pytest.approx(36)
 
 
 def test_missing_speed_is_not_derived_from_an_outlier():
     track = Track().drive(30).add_fix(None, lon=13.3).skip(10, km=0.1).add_fix(None)
 
-    assert get_marker(track).sample.speed_kmh == approx(36)
+    assert get_marker(track).sample.speed_kmh == pytest.approx(36)
 
 
 def test_missing_heading_is_derived_from_the_previous_fix():
@@ -46,7 +45,7 @@ def test_missing_ignition_keeps_the_last_value_or_is_off(first_ignition, expecte
 def test_speed_over_200_needs_half_of_it_in_the_segment(reported_kmh, implied_kmh, expected_kmh):
     track = Track().add_fix().skip(10, km=implied_kmh / 360).add_fix(reported_kmh)
 
-    assert get_marker(track).sample.speed_kmh == approx(expected_kmh)
+    assert get_marker(track).sample.speed_kmh == pytest.approx(expected_kmh)
 
 
 def test_marker_skips_a_distant_jump():

@@ -1,6 +1,5 @@
 import pytest
 from msgspec.structs import replace
-from pytest import approx
 
 from milepost.rules.tests.tracks import START, Track, get_time, run_rules
 
@@ -13,7 +12,7 @@ def test_trip_runs_from_the_first_drive_segment_to_the_parking():
     result = run_rules(Track().park(60).drive(100).park(400).fixes)
 
     assert result.trip_times == get_times((60, 160))
-    assert result.trips[0].distance_km == approx(1)
+    assert result.trips[0].distance_km == pytest.approx(1)
 
 
 @pytest.mark.parametrize(("parked_seconds", "expected_count"), [(290, 1), (300, 2)])
@@ -58,7 +57,7 @@ def test_silence_with_movement_is_a_gap_and_adds_no_distance():
     result = run_rules(Track().drive(100).add_fix(36).skip(900, km=2.1).drive(110).fixes)
 
     assert result.gap_times == get_times((100, 1000))
-    assert [trip.distance_km for trip in result.trips] == approx([1, 1])
+    assert [trip.distance_km for trip in result.trips] == pytest.approx([1, 1])
 
 
 def test_pause_before_a_gap_is_a_stop_once_a_trip_follows():
@@ -104,25 +103,25 @@ def test_outlier_is_in_neither_the_route_nor_the_distance():
     result = run_rules(Track().drive(100).drive(10, lon=13.32).drive(100).fixes)
 
     assert {point.lon for point in result.points} == {13}
-    assert result.trips[0].distance_km == approx(2)
+    assert result.trips[0].distance_km == pytest.approx(2)
 
 
 def test_lasting_jump_adds_no_distance():
     [trip] = run_rules(Track().drive(110).drive(110, lon=13.32).fixes).trips
 
-    assert trip.distance_km == approx(2)
+    assert trip.distance_km == pytest.approx(2)
 
 
 def test_jitter_in_a_pause_counts_as_the_straight_line():
     track = Track().drive(100).idle(10).drive(10, 0, lon=13.001).idle(10).drive(110)
 
-    assert run_rules(track.fixes).trips[0].distance_km == approx(2)
+    assert run_rules(track.fixes).trips[0].distance_km == pytest.approx(2)
 
 
 def test_distance_takes_the_short_way_across_the_antimeridian():
     track = Track(lat=0).add_fix(80, lon=179.999).skip(10).add_fix(80, lon=-179.999)
 
-    assert run_rules(track.fixes).trips[0].distance_km == approx(0.222, abs=0.001)
+    assert run_rules(track.fixes).trips[0].distance_km == pytest.approx(0.222, abs=0.001)
 
 
 @pytest.mark.parametrize(
@@ -133,7 +132,7 @@ def test_only_a_plausible_odometer_delta_replaces_gps_distance(start_km, end_km,
     fixes = Track().drive(1000, odometer_km=start_km).add_fix(36).fixes
     fixes[-1] = replace(fixes[-1], odometer_km=end_km)
 
-    assert run_rules(fixes).trips[0].distance_km == approx(expected_km)
+    assert run_rules(fixes).trips[0].distance_km == pytest.approx(expected_km)
 
 
 @pytest.mark.parametrize(

@@ -4,7 +4,6 @@ import pytest
 import time_machine
 from django.utils import timezone
 from msgspec.structs import replace
-from pytest import approx
 
 from milepost.rules.tests.tracks import Track
 from milepost.testing.clients import create_client
@@ -28,13 +27,13 @@ def test_odometer_rises_although_its_reading_falls(owner_client, vehicle):
 
     upload_fixes(vehicle, track.fixes)
 
-    assert get_live_vehicle(owner_client, vehicle)["odometerKm"] == approx(35.2)
+    assert get_live_vehicle(owner_client, vehicle)["odometerKm"] == pytest.approx(35.2)
 
 
 def test_late_fixes_add_their_gps_distance_to_the_odometer(owner_client, vehicle):
     upload_newest_first(vehicle, start_past_track().drive(110).fixes)
 
-    assert get_live_vehicle(owner_client, vehicle)["odometerKm"] == approx(1)
+    assert get_live_vehicle(owner_client, vehicle)["odometerKm"] == pytest.approx(1)
 
 
 def test_late_fixes_add_nothing_to_an_odometer_that_has_readings(owner_client, vehicle):
@@ -85,7 +84,7 @@ def test_today_distance_counts_from_local_midnight(owner, vehicle, batch_size, s
     with time_machine.travel(track.ts):
         upload_fixes(vehicle, track.fixes[::step], batch_size)
 
-    assert get_live_value_at(track.ts, owner, vehicle, "todayDistanceKm") == approx(3)
+    assert get_live_value_at(track.ts, owner, vehicle, "todayDistanceKm") == pytest.approx(3)
 
 
 def test_today_distance_is_zero_after_midnight_without_a_fix(owner, vehicle):
