@@ -41,31 +41,36 @@ export function FakeMapSurface({
   );
 }
 
+/** The screens beneath the open one keep their maps mounted. */
+function getTopSurface() {
+  return screen.UNSAFE_getAllByType(FakeMapSurface).at(-1)!;
+}
+
 export function pressMap(coordinate: Coordinate) {
-  fireEvent(screen.UNSAFE_getByType(FakeMapSurface), 'press', coordinate);
+  fireEvent(getTopSurface(), 'press', coordinate);
 }
 
 /** Reports the start of a pan; call the result to end it. */
 export function startMapGesture() {
-  const surface = screen.UNSAFE_getByType(FakeMapSurface);
+  const surface = getTopSurface();
   fireEvent(surface, 'gestureChange', true);
   return () => fireEvent(surface, 'gestureChange', false);
 }
 
 export function getMapTransition(): CameraTransition | undefined {
-  return screen.UNSAFE_getByType(FakeMapSurface).props.transition;
+  return getTopSurface().props.transition;
 }
 
 export function getMapFeatures(): MapFeatures['features'] {
-  return screen
-    .UNSAFE_queryAllByType(FakeOverlay)
+  return getTopSurface()
+    .findAllByType(FakeOverlay)
     .flatMap(overlay => overlay.props.features.features);
 }
 
 /** Returns the props of the marker that is named `label`. */
 export function getMarkerProps(label: string): MapMarkerProps {
-  const marker = screen
-    .UNSAFE_getAllByType(FakeMarker)
+  const marker = getTopSurface()
+    .findAllByType(FakeMarker)
     .find(node => node.findAllByProps({ 'aria-label': label }).length > 0);
   if (!marker) {
     throw new Error(`No marker has the label "${label}".`);

@@ -1,21 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { DemoContext } from '../../dev/demo/context';
+import { buildHistory } from '../../dev/testing/historyFixtures';
 import { captureScreen, getVehicle } from './support';
-
-const EMPTY_HISTORY = {
-  trips: [],
-  stops: [],
-  gaps: [],
-  currentPause: null,
-  totals: {
-    distanceKm: 0,
-    tripCount: 0,
-    drivingSeconds: 0,
-    idleSeconds: 0,
-    stopCount: 0,
-    maxSpeedKmh: 0,
-  },
-};
 
 const getVehiclePath = (screen: string) => (demo: DemoContext) =>
   `vehicles/${getVehicle(demo, 'Van 12').id}/${screen}`;
@@ -61,7 +47,7 @@ captureScreen('history', {
   path: getVehiclePath('history'),
   filled: getTripRow,
   request: /\/history$/,
-  emptyBody: EMPTY_HISTORY,
+  emptyBody: buildHistory(),
   states: {
     loading: true,
     empty: page => page.getByText('No trips'),

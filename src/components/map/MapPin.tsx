@@ -4,15 +4,8 @@ import {
   MapElementsContext,
   type Coordinate,
   type MapMarkerProps,
-  type MarkerDragHandlers,
 } from '../../platform/map';
-import {
-  createStyles,
-  floatingShadow,
-  radius,
-  spacing,
-  useTheme,
-} from '../../theme';
+import { createStyles, floatingShadow, radius, spacing } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { MarkerBody } from './MarkerBody';
@@ -69,34 +62,6 @@ export function MapPin({
   );
 }
 
-interface DragHandleProps extends MarkerDragHandlers {
-  coordinate: Coordinate;
-  label: string;
-  color?: string;
-}
-
-export function DragHandle({
-  coordinate,
-  label,
-  color,
-  ...drag
-}: DragHandleProps) {
-  const { colors } = useTheme();
-  const styles = useStyles();
-  return (
-    <MapMarker coordinate={coordinate} drag={drag}>
-      <MarkerBody label={label}>
-        <View
-          style={[
-            styles.handle,
-            { borderColor: color ?? colors.geofenceEnter },
-          ]}
-        />
-      </MarkerBody>
-    </MapMarker>
-  );
-}
-
 const useStyles = createStyles(colors => ({
   pin: {
     ...floatingShadow,
@@ -111,12 +76,4 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.background,
   },
   filled: { minWidth: 36, height: 36, borderColor: colors.background },
-  handle: {
-    ...floatingShadow,
-    width: 22,
-    height: 22,
-    borderRadius: radius.capsule,
-    borderWidth: 3,
-    backgroundColor: colors.background,
-  },
 }));

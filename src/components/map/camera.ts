@@ -22,8 +22,8 @@ interface WorldPoint {
 
 const TILE_SIZE = 512;
 const MAX_LATITUDE = 85.05;
-/** Room around fitted coordinates for a marker, its label and the buttons. */
-const FIT_MARGIN = { horizontal: 64, vertical: 48 };
+/** Room around fitted coordinates for a marker, its label and the controls. */
+const FIT_MARGIN = { horizontal: 64, vertical: 60 };
 
 function project({ lat, lon }: Coordinate): WorldPoint {
   const clampedLat = Math.min(Math.max(lat, -MAX_LATITUDE), MAX_LATITUDE);

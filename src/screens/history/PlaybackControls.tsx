@@ -1,17 +1,19 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton, Text, Touchable } from '../../components';
-import { sizes, spacing } from '../../theme';
+import { Slider } from '../../components/Slider';
+import { createStyles, radius, sizes, spacing } from '../../theme';
 import { useFormat } from '../../utils/format';
-import { PlaybackSlider } from './PlaybackSlider';
 import type { PlaybackStore } from './playbackStore';
 import { sampleTrack, type PlaybackTrack } from './playbackTrack';
 import { SpeedChart } from './SpeedChart';
 
 /** Frames stop in the background, and playback must not jump on return. */
 const MAX_FRAME_DURATION_MS = 250;
+const SLIDER_STEP = 0.02;
+const THUMB_SIZE = 20;
 
 interface PlaybackControlsProps {
   track: PlaybackTrack;
@@ -28,17 +30,14 @@ export function PlaybackControls({
 }: PlaybackControlsProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const styles = useStyles();
   const { offsetMs, isPlaying, rate, togglePlaying, cycleRate, seek, advance } =
     useStore(playback);
   const { durationMs } = track;
   const sample = sampleTrack(track, offsetMs ?? 0);
+  const fraction = sample.offsetMs / durationMs;
   const formatTime = hasSeveralDays ? format.dateTime : format.time;
   const readout = `${formatTime(sample.time)} · ${format.speed.format(sample.speedKmh).text}`;
-
-  const seekToFraction = useCallback(
-    (fraction: number) => seek(fraction * durationMs),
-    [seek, durationMs],
-  );
 
   useEffect(() => {
     if (!isPlaying) {
@@ -86,19 +85,25 @@ export function PlaybackControls({
             </Text>
           </Touchable>
         </View>
-        <PlaybackSlider
-          fraction={sample.offsetMs / durationMs}
+        <Slider
+          label={t('history.playback.slider')}
+          value={fraction}
           valueText={readout}
-          onChange={seekToFraction}
+          step={SLIDER_STEP}
+          onChange={value => seek(value * durationMs)}
         >
           <SpeedChart track={track} speedLimitKmh={speedLimitKmh} />
-        </PlaybackSlider>
+          <View style={[styles.playhead, { left: `${fraction * 100}%` }]}>
+            <View style={styles.needle} />
+            <View style={styles.thumb} />
+          </View>
+        </Slider>
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(colors => ({
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -120,4 +125,20 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
-});
+  playhead: {
+    position: 'absolute',
+    top: 0,
+    bottom: -THUMB_SIZE / 2,
+    marginLeft: -THUMB_SIZE / 2,
+    alignItems: 'center',
+  },
+  needle: { flex: 1, width: 2, backgroundColor: colors.text },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radius.capsule,
+    borderWidth: 3,
+    borderColor: colors.accentText,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Vehicle } from '../../api/types';
 import type { useVehicles } from '../../api/vehicles';
 import {
   NoMatchMessage,
@@ -18,6 +20,16 @@ interface FleetListProps {
   onVehiclePress(vehicleId: string): void;
 }
 
+/** Moving and idle share a rank, so that a row does not jump at every red light. */
+function sortActiveFirst(vehicles: Vehicle[]): Vehicle[] {
+  const isActive = ({ state }: Vehicle) =>
+    state === 'moving' || state === 'idle';
+  return [
+    ...vehicles.filter(isActive),
+    ...vehicles.filter(vehicle => !isActive(vehicle)),
+  ];
+}
+
 export function FleetList({
   query,
   filter,
@@ -25,10 +37,11 @@ export function FleetList({
   onVehiclePress,
 }: FleetListProps) {
   const { t } = useTranslation();
-  if (filter.matches.length > 0) {
+  const rows = useMemo(() => sortActiveFirst(filter.matches), [filter.matches]);
+  if (rows.length > 0) {
     return (
       <SheetFlatList
-        data={filter.matches}
+        data={rows}
         extraData={selectedId}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

@@ -28,6 +28,7 @@ import {
 } from '../../components/map';
 import { useFleet } from '../../store/account';
 import { useIsWide } from '../../theme';
+import { GeofenceAreas } from '../geofences/GeofenceAreas';
 import { FleetHeader } from './FleetHeader';
 import { FleetList } from './FleetList';
 import { MyLocationMarker, useMyLocation } from './myLocation';
@@ -38,9 +39,17 @@ const EMPTY_SHEET_HEIGHT = 320;
 
 export function LiveMapScreen() {
   const { t } = useTranslation();
+  const fleetId = useFleet().id;
   usePageTitle(t('tabs.Map'));
+
+  // A link to another screen mounts this one beneath it. The map waits until it is shown.
+  const isFocused = useIsFocused();
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused && !wasFocused) {
+    setWasFocused(true);
+  }
   // Another fleet starts with its own camera, filters and selection.
-  return <FleetMap key={useFleet().id} />;
+  return wasFocused && <FleetMap key={fleetId} />;
 }
 
 function FleetMap() {
@@ -113,7 +122,7 @@ function FleetMap() {
         >
           {isFocused && (
             <>
-              {hasGeofences && null}
+              {hasGeofences && <GeofenceAreas />}
               {selected && <VehicleTrail vehicle={selected} />}
               {myLocation.coordinate && (
                 <MyLocationMarker coordinate={myLocation.coordinate} />

@@ -16,7 +16,7 @@
   background: rgb(255 255 255 / 80%);
   color: #4a4a4a;
   font:
-    12px/16px system-ui,
+    12px/16px Poppins-Regular,
     sans-serif;
 }
 
