@@ -1,11 +1,23 @@
 import path from 'node:path';
-import { defineConfig, mergeConfig, type UserConfig } from 'vite';
+import { createLogger, defineConfig, mergeConfig, type UserConfig } from 'vite';
 import createWebConfig from '../web/vite.config';
 import { serveOfflineBasemap } from './basemap/vitePlugin';
 import { getDevStack } from './stack/settings';
 
 // Every path except / and /app belongs to the server.
 const SERVER_PATH_PATTERN = '^/(?!(app)?(/|\\?|$))';
+
+/** Drops proxy errors: each server restart causes some, and their URLs can hold ingest keys. */
+function createQuietLogger() {
+  const logger = createLogger('warn', { allowClearScreen: false });
+  const logError = logger.error;
+  logger.error = (message, options) => {
+    if (!/proxy (socket )?error/.test(message)) {
+      logError(message, options);
+    }
+  };
+  return logger;
+}
 
 export default defineConfig(environment => {
   const stack = getDevStack();
@@ -23,6 +35,7 @@ export default defineConfig(environment => {
   return mergeConfig(createWebConfig(environment), {
     root: path.join(__dirname, 'web'),
     logLevel: 'warn',
+    customLogger: createQuietLogger(),
     plugins: [serveOfflineBasemap()],
     server: listener,
     preview: listener,

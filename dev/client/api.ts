@@ -1,29 +1,20 @@
 import axios, { isAxiosError } from 'axios';
-import type { components, paths } from '../../src/api/schema';
+import type {
+  Method,
+  PathWith,
+  RequestBody,
+  RequestParameters,
+  ResponseBody,
+} from '../../src/api/operations';
+import type { components } from '../../src/api/schema';
 
 export type Schemas = components['schemas'];
 export type Api = ReturnType<typeof createApi>;
 
-type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
-type Route<M extends Method> = {
-  [R in keyof paths]: paths[R] extends Record<M, object> ? R : never;
-}[keyof paths];
-type Json<Body> = { content: { 'application/json': Body } };
-type RequestBody<Operation> = Operation extends {
-  requestBody?: Json<infer Body>;
-}
-  ? Body
-  : unknown;
-type RequestOptions<Operation> = Operation extends { parameters: infer Input }
-  ? Omit<Input, 'header' | 'cookie'> & { body?: RequestBody<Operation> }
-  : never;
-type SuccessResponse<Operation> = Operation extends {
-  responses: infer Responses;
-}
-  ? Responses[keyof Responses & (200 | 201 | 202 | 204)]
-  : never;
-type ResponseBody<Response> =
-  Response extends Json<infer Body> ? Body : undefined;
+type RequestOptions<
+  M extends Method,
+  Path extends PathWith<M>,
+> = RequestParameters<M, Path> & { body?: RequestBody<M, Path> };
 
 export class RequestError extends Error {
   constructor(
@@ -47,10 +38,10 @@ export function createApi(baseURL: string, bearerToken?: string) {
   });
 
   function bindMethod<M extends Method>(method: M) {
-    return async <R extends Route<M>>(
-      route: R,
-      options?: RequestOptions<paths[R][M]>,
-    ): Promise<ResponseBody<SuccessResponse<paths[R][M]>>> => {
+    return async <Path extends PathWith<M>>(
+      route: Path,
+      options?: RequestOptions<M, Path>,
+    ): Promise<ResponseBody<M, Path>> => {
       const { path, query, body } = (options ?? {}) as {
         path?: Record<string, string>;
         query?: object;

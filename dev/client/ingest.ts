@@ -1,13 +1,8 @@
-import type { operations } from '../../src/api/schema';
+import type { RequestBody } from '../../src/api/operations';
 import { createApi } from './api';
 import { waitUntil } from './waitUntil';
 
-export type Fix = Exclude<
-  NonNullable<
-    operations['ingestCreate']['requestBody']
-  >['content']['application/json'],
-  unknown[]
->;
+export type Fix = Exclude<RequestBody<'post', '/ingest'>, unknown[]>;
 
 const MAX_FIXES_PER_REQUEST = 1000;
 const EVALUATION_TIMEOUT_MS = 300_000;

@@ -6,6 +6,8 @@ export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 export const LOOPBACK_HOST = '127.0.0.1';
 
+// The address at which an Android emulator reaches this machine's loopback.
+const ANDROID_EMULATOR_HOST = '10.0.2.2';
 const DEFAULT_PORT = 8000;
 const DEFAULT_METRO_PORT = 8081;
 const TEST_PORT_OFFSET = 50;
@@ -37,7 +39,7 @@ function buildStack(
     port,
     url,
     apiPort,
-    /** The server without the web client's proxy, which logs each failed request. */
+    /** The server itself, behind the web client's proxy. */
     apiUrl: `http://${LOOPBACK_HOST}:${apiPort}`,
     smtpPort,
     mailboxPort,
@@ -54,7 +56,7 @@ function buildStack(
       DATABASE_URL: databaseUrl,
       REDIS_URL: redisUrl,
       PUBLIC_URL: url,
-      EXTRA_ALLOWED_HOSTS: `localhost,${LOOPBACK_HOST}`,
+      EXTRA_ALLOWED_HOSTS: `localhost,${LOOPBACK_HOST},${ANDROID_EMULATOR_HOST}`,
       EMAIL_URL: `smtp://${LOOPBACK_HOST}:${smtpPort}`,
       MEDIA_ROOT: path.join(cacheDirectory, 'media'),
       // React Native's tools need a CommonJS package, which Vite warns about.
