@@ -1,6 +1,8 @@
 import { seedAccounts } from './accounts';
 import type { SeedModule } from './context';
+import { seedFuel } from './fuel';
 import { seedGeofences } from './geofences';
+import { seedMaintenance } from './maintenance';
 import { seedPlaces } from './places';
 
 /** These run in order before the first fix, so that they apply to the history. */
@@ -11,4 +13,4 @@ export const MODULES_BEFORE_HISTORY: SeedModule[] = [
 ];
 
 /** These run in order once the history is evaluated. */
-export const MODULES_AFTER_HISTORY: SeedModule[] = [];
+export const MODULES_AFTER_HISTORY: SeedModule[] = [seedMaintenance, seedFuel];

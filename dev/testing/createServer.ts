@@ -71,5 +71,12 @@ export function createServer(fields: Partial<ServerData> = {}): TestServer {
     results: [],
     next: null,
   }));
+  for (const path of [
+    '/fuel',
+    '/maintenance',
+    '/maintenance/records',
+  ] as const) {
+    server.handle('get', path, () => ({ results: [], next: null }));
+  }
   return server;
 }

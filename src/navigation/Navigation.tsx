@@ -1,10 +1,10 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOfflineQueueSync } from '../api/offlineQueue';
 import { useConnection } from '../api/useConnection';
 import { usePushNotifications } from '../notifications/usePushNotifications';
 import { useInviteOffer } from '../screens/fleets/useInviteOffer';
+import { OfflineServices } from '../screens/offline/OfflineServices';
 import { type Account, AccountContext } from '../store/account';
 import { useSession } from '../store/session';
 import { useTheme } from '../theme';
@@ -18,10 +18,9 @@ const NO_ACCOUNT: Account = {};
 
 function SignedInServices() {
   useConnection();
-  useOfflineQueueSync();
   usePushNotifications();
   useInviteOffer();
-  return null;
+  return <OfflineServices />;
 }
 
 export function Navigation() {

@@ -19,6 +19,7 @@ import {
   type NotificationsRoutes,
   notificationsRoutes,
 } from '../screens/notifications/routes';
+import { type OfflineRoutes, offlineRoutes } from '../screens/offline/routes';
 import {
   type SettingsRoutes,
   settingsRoutes,
@@ -63,7 +64,8 @@ export type RootParams = {
   NotificationsRoutes &
   GeofencesRoutes &
   MaintenanceRoutes &
-  FuelRoutes;
+  FuelRoutes &
+  OfflineRoutes;
 
 /** When no open route remains accessible, the app goes to the tabs or the first one that is. */
 export const routeDefinitions = {
@@ -83,6 +85,7 @@ export const routeDefinitions = {
   ...geofencesRoutes,
   ...maintenanceRoutes,
   ...fuelRoutes,
+  ...offlineRoutes,
 };
 
 declare global {

@@ -1,5 +1,11 @@
-export function useUnsyncedEditCount(): number {
-  return 0;
-}
-
-export function useOfflineQueueSync(): void {}
+export type {
+  Edit,
+  EditContent,
+  FuelEntry,
+  Plan,
+  ServiceRecord,
+  WithEdit,
+} from './edits';
+export { discardEdit, useOfflineQueue, useUnsyncedEditCount } from './store';
+export { submitEdit } from './sync';
+export { useOfflineSync } from './useOfflineSync';

@@ -1,1 +1,35 @@
-export const offline = {};
+export const offline = {
+  title: 'Unsynced edits',
+  count_one: '{{count}} edit on this device',
+  count_other: '{{count}} edits on this device',
+  waiting: 'Waiting to sync',
+  waitingToDelete: 'Waiting to delete',
+  refused: 'Not saved',
+  refusedReason: 'Not saved: {{reason}}',
+  waitingNotice: 'Saved on this device. It will sync when you’re back online.',
+  deleteNotice: 'This will be deleted when you’re back online.',
+  refusedToast_one: '{{count}} offline edit wasn’t saved',
+  refusedToast_other: '{{count}} offline edits weren’t saved',
+  open: 'Open',
+  correct: 'Correct',
+  discard: 'Discard',
+  discardEdit: 'Discard this edit',
+  discardTitle: 'Discard this edit?',
+  discardMessage: 'It’s only on this device, so it can’t be recovered.',
+  discardConfirm: 'Discard edit',
+  discarded: 'Edit discarded',
+  emptyTitle: 'Everything is synced',
+  emptyMessage:
+    'Fuel and maintenance edits that you make offline wait here until they’re sent.',
+  fuel: {
+    create: 'New fill-up',
+    update: 'Edited fill-up',
+    delete: 'Deleted fill-up',
+  },
+  plan: {
+    create: 'New plan: {{title}}',
+    update: 'Edited plan: {{title}}',
+    delete: 'Deleted plan: {{title}}',
+  },
+  service: { create: '{{title}} done', delete: 'Deleted service: {{title}}' },
+};

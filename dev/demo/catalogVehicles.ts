@@ -1,0 +1,12 @@
+import { getVehicleProfiles } from './catalog';
+import type { DemoContext } from './context';
+
+/** The demo's named vehicles. Those that a user or `--vehicles` added are left out. */
+export function listCatalogVehicles({ vehicles }: DemoContext) {
+  return getVehicleProfiles(vehicles.length)
+    .filter(profile => profile.base)
+    .flatMap(
+      ({ deviceId }) =>
+        vehicles.find(vehicle => vehicle.deviceId === deviceId) ?? [],
+    );
+}
