@@ -35,7 +35,7 @@ export const trackers = {
     clockAhead: {
       title: 'The tracker’s clock is ahead',
       message:
-        'Its positions are dated {{difference}} too late. Set it to automatic time, or to UTC.',
+        'Its positions are dated {{difference}} in the future. Set it to automatic time, or to UTC.',
     },
     clockBehind: {
       title: 'The tracker’s clock may be behind',

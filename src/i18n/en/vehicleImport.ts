@@ -32,7 +32,7 @@ export const vehicleImport = {
     '{{count, number}} row needs fixing. Nothing is imported until you correct it and choose the file again.',
   invalid_other:
     '{{count, number}} rows need fixing. Nothing is imported until you correct them and choose the file again.',
-  ignored: 'Not imported: {{columns}}',
+  ignored: 'Columns left out: {{columns}}',
   filterLabel: 'Rows to show',
   filters: {
     invalid: 'To fix {{total, number}}',
