@@ -1,8 +1,11 @@
-"""Socket.IO and every HTTP route. Run it with DJANGO_SETTINGS_MODULE=config.settings.api."""
+"""Socket.IO, and in development every HTTP route as well."""
+
+import os
 
 import socketio
 from django.core.asgi import get_asgi_application
 
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.api")
 django_application = get_asgi_application()
 
 from milepost.ingest.writer import writer  # noqa: E402

@@ -3,6 +3,7 @@ from django.urls import include, path
 urlpatterns = [
     path("", include("milepost.ingest.tracker_urls")),
     path("", include("milepost.operations.urls")),
+    path("", include("milepost.operations.web_urls")),
     path("", include("milepost.accounts.urls")),
     path("", include("milepost.fleets.urls")),
     path("", include("milepost.vehicles.urls")),

@@ -25,8 +25,13 @@ ALLOWED_HOSTS = [urlsplit(PUBLIC_URL).hostname, *env.list("EXTRA_ALLOWED_HOSTS",
 REQUIRE_HTTPS = env.bool("REQUIRE_HTTPS", default=True)
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_SSL_REDIRECT = SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = REQUIRE_HTTPS
+SECURE_REDIRECT_EXEMPT = ["^ping$", "^health$"]
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = SECURE_HSTS_PRELOAD = True
+# A Mapbox token can be restricted to this origin. No screen's URL leaves it.
+SECURE_REFERRER_POLICY = "strict-origin"
+# Further origins that the web client may call, such as Sentry's.
+EXTRA_CONNECT_SOURCES: list[str] = env.list("EXTRA_CONNECT_SOURCES", default=[])
 
 INSTALLED_APPS = [
     "django.contrib.admin",
@@ -60,6 +65,8 @@ INSTALLED_APPS = [
 
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
+    "milepost.operations.middleware.BrowserPolicyMiddleware",
+    "milepost.operations.middleware.StaticFilesMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "milepost.common.middleware.RequestTransactionMiddleware",
     "milepost.support.middleware.AdminRoleMiddleware",
@@ -150,6 +157,7 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_PUBLISH_RETRY = False
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_DB_REUSE_MAX = 1000
 # Evaluation has its own queue, so that a slow SMTP server cannot delay the live map.
 CELERY_TASK_ROUTES = {"milepost.tracking.tasks.evaluate_*": {"queue": "evaluation"}}
@@ -163,21 +171,22 @@ SUPPORT_EMAIL: str = env.str("SUPPORT_EMAIL")
 TIME_ZONE = "UTC"
 USE_I18N = False
 STATIC_URL = "/static/"
-STATIC_ROOT = BASE_DIR / "static"
+WEB_CLIENT_ROOT = Path(env.str("WEB_CLIENT_ROOT", default=str(BASE_DIR.parent / "dist" / "web")))
+# The admin's few files are served from their packages, so there is no collectstatic step.
+WHITENOISE_USE_FINDERS = True
+WHITENOISE_IMMUTABLE_FILE_TEST = "^/app/assets/"
 MEDIA_ROOT = env.path("MEDIA_ROOT", default=BASE_DIR / "media").root
 
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "formatters": {"line": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
-    "filters": {"ingest_keys": {"()": "milepost.ingest.log_filters.RedactIngestKeys"}},
-    "handlers": {
-        "console": {
-            "class": "logging.StreamHandler",
-            "formatter": "line",
-            "filters": ["ingest_keys"],
+    "formatters": {
+        "line": {
+            "class": "milepost.common.log_format.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
         }
     },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "line"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {"django.request": {"level": "ERROR"}},
 }
