@@ -9,7 +9,7 @@ export const trackers = {
     'This address works only on the computer that runs Milepost. Ask whoever runs it to set a public address.',
   badge: {
     waiting: 'Waiting',
-    problem: 'Needs a look',
+    problem: 'Problem',
     connected: 'Connected',
   },
   openVehicle: 'Open vehicle',
