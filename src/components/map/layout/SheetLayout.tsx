@@ -38,8 +38,7 @@ export function SheetLayout({
   const sheetRef = useRef<BottomSheet>(null);
   const [snapIndex, setSnapIndex] = useState(SNAP_INDEXES.resting);
   const [controlsHeight, setControlsHeight] = useState(0);
-  /** The sheet's top edge, measured from the top of the screen. */
-  const sheetPosition = useSharedValue(windowHeight);
+  const sheetOffset = useSharedValue(windowHeight);
 
   const bottomInset = isTab ? 0 : insets.bottom;
   const collapsedHeight = COLLAPSED_HEIGHT + bottomInset;
@@ -69,11 +68,7 @@ export function SheetLayout({
     snapIndex === SNAP_INDEXES.resting ? expandSheet : restSheet;
 
   const buttonAreaStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: sheetPosition.get() - windowHeight }],
-  }));
-  // The sheet is always as tall as when expanded. This keeps its content on screen.
-  const contentStyle = useAnimatedStyle(() => ({
-    paddingBottom: Math.max(sheetPosition.get() - top, 0) + bottomInset,
+    transform: [{ translateY: top + sheetOffset.get() - windowHeight }],
   }));
   const sideInsets = { marginLeft: insets.left, marginRight: insets.right };
 
@@ -107,7 +102,6 @@ export function SheetLayout({
           index={SNAP_INDEXES.resting}
           snapPoints={snapPoints}
           topInset={top}
-          animatedPosition={sheetPosition}
           animateOnMount={false}
           enableDynamicSizing={false}
           // Lists scroll at every height, so that they can be read beside the map.
@@ -121,9 +115,9 @@ export function SheetLayout({
           backgroundComponent={SheetBackground}
           onChange={setSnapIndex}
         >
-          <Animated.View style={[styles.content, sideInsets, contentStyle]}>
+          <SheetBody offset={sheetOffset} bottomInset={bottomInset}>
             {children}
-          </Animated.View>
+          </SheetBody>
         </BottomSheet>
       </SheetHandleContext>
     </View>
@@ -148,5 +142,4 @@ const useStyles = createStyles(colors => ({
     padding: spacing.md,
     pointerEvents: 'box-none',
   },
-  content: { flex: 1 },
 }));
