@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing } from '../../../theme';
 import { OfflineBanner } from '../../Banner';
 import { MapPaddingContext } from '../MapPaddingContext';
+import { SheetBody } from './SheetBody';
 import {
   SheetBackground,
   SheetHandle,
