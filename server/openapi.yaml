@@ -4945,7 +4945,6 @@ components:
       properties:
         id:
           type: string
-          format: uuid
         startTs:
           type: string
         endTs:
@@ -4974,7 +4973,6 @@ components:
       properties:
         id:
           type: string
-          format: uuid
         vehicleId:
           type: string
           format: uuid
@@ -5120,7 +5118,6 @@ components:
       properties:
         id:
           type: string
-          format: uuid
         vehicleId:
           type: string
           format: uuid

@@ -1,13 +1,15 @@
 """Totals a timeline over consecutive windows, for History, daily summaries and the live map."""
 
 from bisect import bisect_left, bisect_right
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from operator import attrgetter
+from uuid import UUID
 
 from milepost.history.models import Period, Trip
-from milepost.history.timeline import Timeline, get_ts
+from milepost.history.routes import build_route, get_ts, load_points, slice_points
+from milepost.history.timeline import Timeline
 from milepost.rules.records import RoutePoint
 
 
@@ -63,7 +65,7 @@ def measure_part(
         share = (end_km - start_km) / trip.gps_distance_km
     else:
         share = (end - start) / (trip.end_ts - trip.start_ts)
-    inner = route[bisect_right(route, start, key=get_ts) : bisect_left(route, end, key=get_ts)]
+    inner = slice_points(route, start, end)
     speeds = [start_speed, end_speed, *(point.speed_kmh for point in inner)]
     return share * trip.distance_km, max(speeds)
 
@@ -73,11 +75,13 @@ def is_within_trip(period: Period, trips: list[Trip]) -> bool:
     return index >= 0 and period.end_ts <= trips[index].end_ts
 
 
-def measure_activity(timeline: Timeline, boundaries: Sequence[datetime]) -> list[Activity]:
-    """Return one total for each window. A trip that crosses a boundary needs its route loaded."""
+def measure_timeline(
+    timeline: Timeline, points: list[RoutePoint], boundaries: Sequence[datetime]
+) -> list[Activity]:
+    """`points` must cover the trips that cross a boundary."""
     windows = [Activity() for _ in boundaries[1:]]
     for trip in timeline.trips:
-        route = timeline.get_route(trip) if crosses_boundary(trip, boundaries) else None
+        route = build_route(trip, points) if crosses_boundary(trip, boundaries) else None
         for index, start, end in split_period(trip, boundaries):
             distance_km, max_speed_kmh = trip.distance_km, trip.max_speed_kmh
             if route:
@@ -96,3 +100,20 @@ def measure_activity(timeline: Timeline, boundaries: Sequence[datetime]) -> list
         for index, start, end in split_period(idle_period, boundaries):
             windows[index].idle_seconds += (end - start).total_seconds()
     return windows
+
+
+def measure_activity(
+    timelines: Mapping[UUID, Timeline], boundaries: Sequence[datetime]
+) -> dict[UUID, list[Activity]]:
+    """Return each vehicle's totals between consecutive `boundaries`."""
+    spans = [
+        (vehicle_id, trip.start_ts, trip.end_ts)
+        for vehicle_id, timeline in timelines.items()
+        for trip in timeline.trips
+        if crosses_boundary(trip, boundaries)
+    ]
+    points_by_vehicle = load_points(timelines, spans)
+    return {
+        vehicle_id: measure_timeline(timeline, points_by_vehicle[vehicle_id], boundaries)
+        for vehicle_id, timeline in timelines.items()
+    }

@@ -5,8 +5,8 @@ from datetime import UTC, date, datetime, time, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from milepost.history.activity import Activity, crosses_boundary, measure_activity
-from milepost.history.timeline import load_routes, load_timelines
+from milepost.history.activity import Activity, measure_activity
+from milepost.history.timeline import load_timelines
 from milepost.rules.engine import RuleState
 
 
@@ -21,10 +21,5 @@ def list_day_boundaries(first_day: date, day_count: int, time_zone: ZoneInfo) ->
 def load_activity(
     states: Mapping[UUID, RuleState], boundaries: Sequence[datetime]
 ) -> dict[UUID, list[Activity]]:
-    """Return each vehicle's activity between consecutive `boundaries`, in four queries."""
-    timelines = load_timelines(states, boundaries[0], boundaries[-1])
-    load_routes(timelines, lambda trip: crosses_boundary(trip, boundaries))
-    return {
-        vehicle_id: measure_activity(timeline, boundaries)
-        for vehicle_id, timeline in timelines.items()
-    }
+    """Return each vehicle's activity between consecutive `boundaries`, in at most four queries."""
+    return measure_activity(load_timelines(states, boundaries[0], boundaries[-1]), boundaries)

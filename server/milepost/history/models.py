@@ -37,6 +37,7 @@ class RouteChunk(Period):
     """Simplified points. A trip's route is those that lie between its start and its end."""
 
     points = EncryptedRouteField()
+    overview_points = EncryptedRouteField()
 
 
 class Stop(Period):

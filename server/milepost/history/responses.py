@@ -18,7 +18,7 @@ class Trip(CamelStruct):
     Linear interpolation in time between route points gives the position and the speed.
     """
 
-    id: UUID
+    id: str
     vehicle_id: UUID
     start_ts: datetime
     end_ts: datetime | None
@@ -32,7 +32,7 @@ class Trip(CamelStruct):
 class Stop(CamelStruct):
     """`isEngineRunning` is true if the ignition was on for most of the stop."""
 
-    id: UUID
+    id: str
     vehicle_id: UUID
     start_ts: datetime
     end_ts: datetime
@@ -45,7 +45,7 @@ class Stop(CamelStruct):
 class SignalGap(CamelStruct):
     """A silence during which the vehicle moved."""
 
-    id: UUID
+    id: str
     start_ts: datetime
     end_ts: datetime
     start_lat: float

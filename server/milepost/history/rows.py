@@ -38,8 +38,14 @@ def build_row(vehicle_id: UUID, emitted_ts: datetime, record: Record) -> Period:
                 start_point=start,
                 end_point=end,
             )
-        case RouteRecord(points):
-            return RouteChunk(**key, start_ts=points[0].ts, end_ts=points[-1].ts, points=points)
+        case RouteRecord(points, overview_points):
+            return RouteChunk(
+                **key,
+                start_ts=points[0].ts,
+                end_ts=points[-1].ts,
+                points=points,
+                overview_points=overview_points,
+            )
         case StopRecord(arrival, departure, idle_seconds):
             return Stop(
                 **key,

@@ -1,5 +1,5 @@
-from datetime import datetime
-from uuid import UUID, uuid5
+from datetime import datetime, timedelta
+from uuid import UUID
 
 from django.utils import timezone
 
@@ -7,28 +7,33 @@ from milepost.geofences.addresses import find_addresses
 from milepost.history import responses
 from milepost.history.activity import Activity, measure_activity
 from milepost.history.models import Period, SignalGap, Stop, Trip
+from milepost.history.routes import Resolution, build_route, load_points
 from milepost.history.rows import fill_addresses
-from milepost.history.timeline import Timeline, load_periods, load_routes, load_timelines
+from milepost.history.timeline import Timeline, load_periods, load_timelines
 from milepost.rules.records import RoutePoint
 from milepost.tracking.selectors import load_rule_states
 from milepost.vehicles.models import Vehicle
 
-# A long range simplifies its routes further, down to about this many points in total.
-MAX_ROUTE_POINTS = 12_000
+# Trips that last longer than this in total are returned with overview routes.
+MAX_DETAILED_DURATION = timedelta(hours=48)
 
 
-def get_period_id(period: Period) -> UUID:
+def get_period_id(period: Period) -> str:
     """Return an ID that survives the period's completion, and a replay that keeps its start."""
-    return uuid5(period.vehicle_id, f"{type(period).__name__}:{period.start_ts.timestamp()}")
+    return f"{period._meta.model_name}-{period.start_ts.timestamp():.6f}"
 
 
-def find_tolerance_m(points: list[RoutePoint]) -> float:
-    if len(points) <= MAX_ROUTE_POINTS:
-        return 0
-    return sorted([point.significance_m for point in points])[-MAX_ROUTE_POINTS]
+def load_trip_points(vehicle_id: UUID, timeline: Timeline) -> list[RoutePoint]:
+    trips = timeline.trips
+    if not trips:
+        return []
+    duration = sum((trip.end_ts - trip.start_ts for trip in trips), timedelta())
+    resolution: Resolution = "points" if duration <= MAX_DETAILED_DURATION else "overview_points"
+    span = (vehicle_id, trips[0].start_ts, trips[-1].end_ts)
+    return load_points({vehicle_id: timeline}, [span], resolution)[vehicle_id]
 
 
-def build_trip(trip: Trip, timeline: Timeline, tolerance_m: float) -> responses.Trip:
+def build_trip(trip: Trip, timeline: Timeline, points: list[RoutePoint]) -> responses.Trip:
     is_in_progress = trip.start_ts == timeline.present.trip_start_ts
     return responses.Trip(
         id=get_period_id(trip),
@@ -43,8 +48,7 @@ def build_trip(trip: Trip, timeline: Timeline, tolerance_m: float) -> responses.
             responses.RoutePoint(
                 ts=point.ts, lat=point.lat, lon=point.lon, speed_kmh=point.speed_kmh
             )
-            for point in timeline.get_route(trip)
-            if point.significance_m >= tolerance_m
+            for point in build_route(trip, points)
         ],
     )
 
@@ -105,15 +109,14 @@ def build_totals(activity: Activity) -> responses.HistoryTotals:
 
 def get_history(vehicle: Vehicle, start: datetime, end: datetime) -> responses.History:
     timelines = load_timelines(load_rule_states([vehicle.id]), start, end)
-    load_routes(timelines, lambda trip: True)
     timeline = timelines[vehicle.id]
     periods: list[Period] = [*timeline.trips, *timeline.stops]
     fill_addresses([(vehicle.fleet, period) for period in periods if period._state.adding])
     gaps = load_periods(SignalGap, {vehicle.id: timeline.present}, start, end)[vehicle.id]
-    tolerance_m = find_tolerance_m(timeline.points)
-    [activity] = measure_activity(timeline, [start, end])
+    points = load_trip_points(vehicle.id, timeline)
+    [activity] = measure_activity(timelines, [start, end])[vehicle.id]
     return responses.History(
-        trips=[build_trip(trip, timeline, tolerance_m) for trip in timeline.trips],
+        trips=[build_trip(trip, timeline, points) for trip in timeline.trips],
         stops=[build_stop(stop) for stop in timeline.stops],
         gaps=[build_gap(gap) for gap in gaps],
         current_pause=build_current_pause(vehicle, timeline, start, end),

@@ -1,25 +1,21 @@
 """Joins vehicles' stored periods with the unfinished ones of their rule states."""
 
-from bisect import bisect_left, bisect_right
 from collections import defaultdict
-from collections.abc import Callable, Mapping
-from dataclasses import dataclass, field
+from collections.abc import Mapping
+from dataclasses import dataclass
 from datetime import datetime
 from operator import attrgetter
 from typing import TypeVar
 from uuid import UUID
 
-from django.db.models import Q
 from django.utils import timezone
 
-from milepost.history.models import IdlePeriod, Period, RouteChunk, Stop, Trip
+from milepost.history.models import IdlePeriod, Period, Stop, Trip
 from milepost.history.rows import build_row
 from milepost.rules.engine import RuleState
 from milepost.rules.present import Present, get_present
-from milepost.rules.records import RoutePoint, RouteRecord
 
 PeriodT = TypeVar("PeriodT", bound=Period)
-get_ts = attrgetter("ts")
 
 
 @dataclass
@@ -30,13 +26,6 @@ class Timeline:
     trips: list[Trip]
     stops: list[Stop]
     idle_periods: list[IdlePeriod]
-    # Covers only the trips for which `load_routes` was called.
-    points: list[RoutePoint] = field(default_factory=list)
-
-    def get_route(self, trip: Trip) -> list[RoutePoint]:
-        first = bisect_right(self.points, trip.start_ts, key=get_ts)
-        last = bisect_left(self.points, trip.end_ts, key=get_ts)
-        return [trip.start_point, *self.points[first:last], trip.end_point]
 
 
 def load_periods(
@@ -75,27 +64,3 @@ def load_timelines(
         )
         for vehicle_id, present in presents.items()
     }
-
-
-def load_routes(timelines: Mapping[UUID, Timeline], is_needed: Callable[[Trip], bool]) -> None:
-    """Fill `points` from each vehicle's first needed trip to its last, in one query."""
-    conditions = []
-    for vehicle_id, timeline in timelines.items():
-        if trips := [trip for trip in timeline.trips if is_needed(trip)]:
-            start, end = trips[0].start_ts, trips[-1].end_ts
-            conditions.append(Q(vehicle_id=vehicle_id, end_ts__gt=start, start_ts__lt=end))
-    if not conditions:
-        return
-    chunks = RouteChunk.objects.filter(Q(*conditions, _connector=Q.OR)).order_by("end_ts")
-    for vehicle_id, points in chunks.values_list("vehicle_id", "points"):
-        append_points(timelines[vehicle_id], points)
-    for timeline in timelines.values():
-        for record in timeline.present.records:
-            if isinstance(record, RouteRecord):
-                append_points(timeline, record.points)
-
-
-def append_points(timeline: Timeline, points: list[RoutePoint]) -> None:
-    """Skip any overlap with the previous chunk, which exists only during a concurrent write."""
-    first = bisect_right(points, timeline.points[-1].ts, key=get_ts) if timeline.points else 0
-    timeline.points += points[first:]

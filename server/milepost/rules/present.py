@@ -9,7 +9,8 @@ from milepost.rules.idling import advance_idling, build_idle_records
 from milepost.rules.open_trip import build_trip_record
 from milepost.rules.outliers import keep_suspect
 from milepost.rules.pauses import TRIP_END_PARKED_SECONDS
-from milepost.rules.records import Record, RouteRecord
+from milepost.rules.records import Record
+from milepost.rules.route import flush_route
 from milepost.rules.samples import Sample
 from milepost.rules.segments import SILENCE_SECONDS
 from milepost.rules.trips import advance_trips
@@ -44,8 +45,7 @@ def get_present(state: RuleState, now: datetime) -> Present:
     trip = state.trips.confirmed_trip
     if trip:
         present.records.append(build_trip_record(trip))
-        if len(trip.route_tail) > 1:
-            present.records.append(RouteRecord(trip.route_tail[1:]))
+        flush_route(list(trip.route_tail), present.records)
         if not has_timed_out(state.outliers.suspect or newest, now):
             present.trip_start_ts = trip.start.ts
     if newest.motion_state != "moving":

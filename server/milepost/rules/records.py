@@ -16,8 +16,6 @@ class RoutePoint(msgspec.Struct, array_like=True, frozen=True, gc=False):
     speed_kmh: float
     # The trip's GPS distance up to this point.
     distance_km: float
-    # The largest simplification tolerance that keeps this point.
-    significance_m: float = float("inf")
 
 
 class TripRecord(msgspec.Struct, frozen=True):
@@ -45,6 +43,8 @@ class IdleRecord(msgspec.Struct, frozen=True):
 
 class RouteRecord(msgspec.Struct, frozen=True):
     points: list[RoutePoint]
+    # A coarser subset, for long ranges.
+    overview_points: list[RoutePoint]
 
 
 Record = TripRecord | StopRecord | GapRecord | IdleRecord | RouteRecord

@@ -1,15 +1,14 @@
 """Records a trip's route in simplified chunks, so that the state does not grow with the trip."""
 
-from math import cos, hypot, inf, radians
-
-from msgspec.structs import replace
+from math import cos, hypot, radians
 
 from milepost.common.geometry import EARTH_RADIUS_KM
 from milepost.rules.records import Record, RoutePoint, RouteRecord
 
 CHUNK_POINT_COUNT = 32
 TOLERANCE_M = 12
-# Weighs a speed error against a position error: the tolerance equals 6 km/h.
+OVERVIEW_TOLERANCE_M = 150
+# Weighs a speed error against a position error: TOLERANCE_M equals 6 km/h.
 METRES_PER_KMH = 2
 METRES_PER_DEGREE = radians(EARTH_RADIUS_KM * 1000)
 
@@ -49,27 +48,26 @@ def find_largest_error(vectors: list[Vector], first: int, last: int) -> tuple[fl
     return largest_error, largest_index
 
 
-def simplify_route(points: list[RoutePoint]) -> list[RoutePoint]:
+def simplify_route(points: list[RoutePoint], tolerance_m: float) -> list[RoutePoint]:
     """Apply Douglas-Peucker to position and speed over time. The fastest point is always kept."""
     vectors = project_points(points)
     last = len(points) - 1
     fastest = max(range(len(points)), key=lambda index: points[index].speed_kmh)
-    kept = {index: points[index] for index in (0, fastest, last)}
-    spans = [(0, fastest, inf), (fastest, last, inf)]
+    kept_indexes, spans = {0, fastest, last}, [(0, fastest), (fastest, last)]
     while spans:
-        start, end, parent_significance = spans.pop()
+        start, end = spans.pop()
         error, index = find_largest_error(vectors, start, end)
-        if error > TOLERANCE_M:
-            significance = min(error, parent_significance)
-            kept[index] = replace(points[index], significance_m=significance)
-            spans += [(start, index, significance), (index, end, significance)]
-    return [kept[index] for index in sorted(kept)]
+        if error > tolerance_m:
+            kept_indexes.add(index)
+            spans += [(start, index), (index, end)]
+    return [points[index] for index in sorted(kept_indexes)]
 
 
 def flush_route(tail: list[RoutePoint], records: list[Record]) -> None:
     """Emit the points after the first, which the previous chunk or the trip itself holds."""
     if len(tail) > 1:
-        records.append(RouteRecord(simplify_route(tail)[1:]))
+        points = simplify_route(tail, TOLERANCE_M)
+        records.append(RouteRecord(points[1:], simplify_route(points, OVERVIEW_TOLERANCE_M)[1:]))
         del tail[:-1]
 
 

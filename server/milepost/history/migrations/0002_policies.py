@@ -8,6 +8,8 @@ class Migration(migrations.Migration):
 
     operations = [
         protect_table("history_trip", read=VEHICLE_MEMBER),
+        protect_table("history_routechunk", read=VEHICLE_MEMBER),
+        protect_table("history_idleperiod", read=VEHICLE_MEMBER),
         protect_table("history_stop", read=VEHICLE_MEMBER),
         protect_table("history_signalgap", read=VEHICLE_MEMBER),
         protect_table("history_vehicledailysummary", read=VEHICLE_MEMBER),

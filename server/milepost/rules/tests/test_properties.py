@@ -51,7 +51,7 @@ def test_simplified_route_reproduces_position_and_speed(fixes):
     for sample in samples:
         sample.speed_kmh = sample.speed
 
-    route = simplify_route([build_route_point(sample, 0) for sample in samples])
+    route = simplify_route([build_route_point(sample, 0) for sample in samples], TOLERANCE_M)
 
     for sample in samples[1:]:
         index = bisect_left(route, sample.ts, key=lambda point: point.ts)
