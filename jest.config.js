@@ -11,5 +11,6 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(@react-native|react-native|@react-navigation|standard-navigation|@gorhom|@rnmapbox|@dr.pogodin|@formatjs|@hookform|supercluster|kdbush|uuid))',
   ],
+  fakeTimers: { enableGlobally: true },
   testTimeout: 60_000,
 };
