@@ -2,6 +2,9 @@ import os
 
 from celery import Celery
 from celery.schedules import crontab
+from celery.signals import worker_process_init
+
+from config.warm_up import warm_up_process
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.base")
 
@@ -26,6 +29,7 @@ NIGHTLY_TASKS = [
 celery_app = Celery("milepost")
 celery_app.config_from_object("django.conf:settings", namespace="CELERY")
 celery_app.autodiscover_tasks()
+worker_process_init.connect(warm_up_process)
 
 # An interval task expires when its successor is due, so a stopped worker builds no backlog.
 celery_app.conf.beat_schedule = {
