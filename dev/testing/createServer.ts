@@ -78,5 +78,11 @@ export function createServer(fields: Partial<ServerData> = {}): TestServer {
   ] as const) {
     server.handle('get', path, () => ({ results: [], next: null }));
   }
+  server.handle('get', '/alerts', () => ({ results: [], next: null }));
+  server.handle('get', '/alerts/unacknowledged', () => ({
+    count: 0,
+    countedAt: new Date().toISOString(),
+  }));
+  server.handle('post', '/pushes/confirm', () => {});
   return server;
 }

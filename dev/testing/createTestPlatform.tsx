@@ -6,6 +6,8 @@ import type {
   Platform,
 } from '../../src/platform';
 import { FakeMapSurface } from './FakeMapSurface';
+import { FakeNotifications } from './FakeNotifications';
+import { FakePushGateway } from './FakePushGateway';
 
 function createMemoryStorage(): KeyValueStorage {
   const values = new Map<string, string>();
@@ -48,6 +50,8 @@ export function createTestPlatform(
     MapSurface: FakeMapSurface,
     DateTimeInput: FakeDateTimeInput,
     files: { shareCsv: async () => {}, pickCsv: async () => null },
+    pushGateway: new FakePushGateway(),
+    notifications: new FakeNotifications(),
     copyText: async () => {},
     getCurrentPosition: async () => ({ status: 'denied' }),
     subscribeToNetworkChanges(listener) {

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLiveAlerts } from '../api/alerts';
 import { useConnection } from '../api/useConnection';
 import { usePushNotifications } from '../notifications/usePushNotifications';
 import { useInviteOffer } from '../screens/fleets/useInviteOffer';
@@ -18,6 +19,7 @@ const NO_ACCOUNT: Account = {};
 
 function SignedInServices() {
   useConnection();
+  useLiveAlerts();
   usePushNotifications();
   useInviteOffer();
   return <OfflineServices />;

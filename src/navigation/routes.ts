@@ -1,6 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import { type AccountRoutes, accountRoutes } from '../screens/account/routes';
-import { type AlertsRoutes, alertsRoutes } from '../screens/alerts/routes';
+import {
+  type AlertsRoutes,
+  alertsRoutes,
+  type AlertsTabParams,
+} from '../screens/alerts/routes';
 import { type AuthRoutes, authRoutes } from '../screens/auth/routes';
 import { type FleetsRoutes, fleetsRoutes } from '../screens/fleets/routes';
 import { type FollowRoutes, followRoutes } from '../screens/follow/routes';
@@ -41,7 +45,7 @@ import {
 export type TabParams = {
   Map: undefined;
   Vehicles: undefined;
-  Alerts: { vehicleId?: string } | undefined;
+  Alerts: AlertsTabParams | undefined;
   Reports: undefined;
   More: undefined;
 };

@@ -1,13 +1,14 @@
-import type { components } from '../api/schema';
+import type { Schemas } from '../api/types';
+import type { Unsubscribe } from './types';
 
-export type PushMessage = components['schemas']['PushMessage'];
+export type PushMessage = Schemas['PushMessage'];
 
 /** The transport of pushes from the server to this device. */
 export interface PushGateway {
-  /** Tells the server this device's push address. */
+  /** Tells the server this device's push address, and receives the pushes that it missed. */
   register(token: string): Promise<void>;
-  /** A message can arrive more than once. Returns the unsubscribe function. */
-  onMessage(callback: (message: PushMessage) => void): () => void;
+  /** A message can arrive more than once. */
+  onMessage(callback: (message: PushMessage) => void): Unsubscribe;
 }
 
 export type NotificationPermission =
@@ -17,13 +18,14 @@ export type NotificationPermission =
 export type NotificationTarget = { fleetId: string; alertId: string | null };
 
 export type LocalNotification = {
-  /** A notification silently replaces the displayed one with the same `id`. */
+  /** A notification replaces the displayed one with the same `id`. */
   id: string;
   title: string;
   body: string;
   /** The Android channel, and the thread on iOS. */
   channel: { id: string; name: string };
   target: NotificationTarget;
+  isSilent?: boolean;
 };
 
 /** The operating system's or the browser's notification tray. */
@@ -32,9 +34,9 @@ export interface Notifications {
   requestPermission(): Promise<NotificationPermission>;
   /** Absent in a browser, where a page cannot open the site settings. */
   openSettings?: () => Promise<void>;
-  /** Shows nothing without the permission. */
+  /** Requires the permission. */
   display(notification: LocalNotification): Promise<void>;
   clearAll(): Promise<void>;
-  /** Also reports the press that launched the app. Returns the unsubscribe function. */
-  onPress(callback: (target: NotificationTarget) => void): () => void;
+  /** Also reports the press that launched the app. */
+  onPress(callback: (target: NotificationTarget) => void): Unsubscribe;
 }

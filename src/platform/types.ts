@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Transport } from '../api/transport';
 import type { MapSurfaceProps } from './map';
+import type { Notifications, PushGateway } from './notifications';
 
 export type Unsubscribe = () => void;
 
@@ -74,6 +75,8 @@ export interface Platform {
   MapSurface: ComponentType<MapSurfaceProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   files: Files;
+  pushGateway: PushGateway;
+  notifications: Notifications;
   copyText(text: string): Promise<void>;
   /** Asks for the permission on first use. */
   getCurrentPosition(): Promise<GeolocationResult>;

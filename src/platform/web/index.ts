@@ -1,9 +1,11 @@
 import { networkTransport } from '../../api/transport';
+import { createSocketPushGateway } from '../../notifications/socketPushGateway';
 import { readPosition } from '../geolocation';
 import type { Platform } from '../types';
 import { startCrashReporter } from './crashReporter';
 import { DateTimeInput } from './DateTimeInput';
 import { browserFiles } from './files';
+import { createWebNotifications } from './notifications';
 import { browserSecureStorage, browserStorage } from './storage';
 
 interface WebPlatformOptions {
@@ -30,6 +32,8 @@ export function createWebPlatform({
     MapSurface,
     DateTimeInput,
     files: browserFiles,
+    pushGateway: createSocketPushGateway(),
+    notifications: createWebNotifications(),
     copyText: text => navigator.clipboard.writeText(text),
     getCurrentPosition: () => readPosition(navigator.geolocation),
     subscribeToNetworkChanges(listener) {

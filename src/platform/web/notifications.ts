@@ -5,8 +5,8 @@ import type {
 } from '../notifications';
 
 function getPermission(): Permission {
-  // Browsers omit the API on insecure origins, and Safari on iOS does in a tab.
-  if (!('Notification' in window)) {
+  // Insecure origins and iOS lack the API. On Android only a service worker may use it.
+  if (!('Notification' in window) || navigator.userAgent.includes('Android')) {
     return 'unsupported';
   }
   const { permission } = Notification;
@@ -25,12 +25,13 @@ export function createWebNotifications(): Notifications {
       return getPermission();
     },
 
-    async display({ id, title, body, target }) {
-      if (getPermission() !== 'granted') {
-        return;
-      }
+    async display({ id, title, body, target, isSilent }) {
       // The tag also merges the copies that several open tabs display.
-      const notification = new Notification(title, { body, tag: id });
+      const notification = new Notification(title, {
+        body,
+        tag: id,
+        silent: isSilent,
+      });
       notification.addEventListener('click', () => {
         window.focus();
         notification.close();
