@@ -9,7 +9,7 @@ module.exports = {
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@react-navigation|standard-navigation|@gorhom|@rnmapbox|@dr.pogodin|@formatjs|@hookform|supercluster|kdbush|uuid))',
+    'node_modules/(?!(@react-native|react-native|@react-navigation|standard-navigation|@gorhom|@notifee|@rnmapbox|@dr.pogodin|@formatjs|@hookform|supercluster|kdbush|uuid))',
   ],
   fakeTimers: { enableGlobally: true },
   testTimeout: 60_000,
