@@ -1,4 +1,5 @@
 import { seedAccounts } from './accounts';
+import { seedAlerts } from './alerts';
 import type { SeedModule } from './context';
 import { seedFuel } from './fuel';
 import { seedGeofences } from './geofences';
@@ -13,4 +14,8 @@ export const MODULES_BEFORE_HISTORY: SeedModule[] = [
 ];
 
 /** These run in order once the history is evaluated. */
-export const MODULES_AFTER_HISTORY: SeedModule[] = [seedMaintenance, seedFuel];
+export const MODULES_AFTER_HISTORY: SeedModule[] = [
+  seedMaintenance,
+  seedFuel,
+  seedAlerts,
+];

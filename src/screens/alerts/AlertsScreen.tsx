@@ -13,8 +13,10 @@ import { useIsOnline } from '../../api/reachability';
 import { Button, QueryContent, Screen, showErrorToast } from '../../components';
 import type { TabParams } from '../../navigation/routes';
 import { useNotificationPermission } from '../../notifications/useNotificationPermission';
+import { useUser } from '../../store/account';
 import { spacing } from '../../theme';
 import { useFormat } from '../../utils/format';
+import { VerifyEmailBanner } from '../account/VerifyEmailBanner';
 import { PermissionPrompt } from '../notifications/PermissionBanner';
 import { AcknowledgeAllButton } from './AcknowledgeAllButton';
 import { AlertFeed } from './AlertFeed';
@@ -24,6 +26,20 @@ import { EmptyFeedMessage } from './EmptyFeedMessage';
 
 const SKELETON_HEIGHTS = [48, 62, 62, 62, 62, 62, 62];
 
+/** Asks for one thing at a time that alerts need to reach the user outside the app. */
+function DeliveryPrompt() {
+  const { isEmailVerified } = useUser();
+  const permission = useNotificationPermission();
+  if (isEmailVerified && permission !== 'undetermined') {
+    return null;
+  }
+  return (
+    <View style={styles.prompt}>
+      {isEmailVerified ? <PermissionPrompt /> : <VerifyEmailBanner />}
+    </View>
+  );
+}
+
 export function AlertsScreen({
   route,
   navigation,
@@ -31,7 +47,6 @@ export function AlertsScreen({
   const { t } = useTranslation();
   const format = useFormat();
   const isOnline = useIsOnline();
-  const permission = useNotificationPermission();
   // The route holds the filter, so that opening the tab for a vehicle replaces all of it.
   const { vehicleId, type, status } = route.params ?? {};
   const filter: FeedFilter = {
@@ -93,13 +108,7 @@ export function AlertsScreen({
             onStartReachedThreshold={0.1}
             onEndReached={query.hasNextPage ? loadOlderAlerts : undefined}
             onEndReachedThreshold={0.5}
-            ListHeaderComponent={
-              permission === 'undetermined' ? (
-                <View style={styles.prompt}>
-                  <PermissionPrompt />
-                </View>
-              ) : undefined
-            }
+            ListHeaderComponent={DeliveryPrompt}
             ListEmptyComponent={
               <EmptyFeedMessage
                 filter={filter}

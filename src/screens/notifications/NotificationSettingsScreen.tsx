@@ -17,6 +17,7 @@ import {
 } from '../../components';
 import { useUser } from '../../store/account';
 import { spacing } from '../../theme';
+import { VerifyEmailBanner } from '../account/VerifyEmailBanner';
 import { ALERT_APPEARANCE, ALERT_TYPES } from '../alerts/alertTypes';
 import { PermissionBanner } from './PermissionBanner';
 import { QuietHoursCard } from './QuietHoursCard';
@@ -92,6 +93,7 @@ export function NotificationSettingsScreen() {
       subtitle={t('notifications.subtitle')}
     >
       <PermissionBanner />
+      <VerifyEmailBanner />
       <QueryContent query={query} skeletonHeights={SKELETON_HEIGHTS}>
         {preferences => <PreferenceCards preferences={preferences} />}
       </QueryContent>
