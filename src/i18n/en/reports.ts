@@ -19,6 +19,7 @@ export const reports = {
   },
   previous: {
     week: 'the week before',
+    period: 'the period before',
     days_one: 'the day before',
     days_other: 'the {{count}} days before',
     months_one: 'the month before',
@@ -28,7 +29,7 @@ export const reports = {
     up: 'Up {{percent}} on {{previous}}',
     down: 'Down {{percent}} on {{previous}}',
     same: 'Same as {{previous}}',
-    fromZero: 'None {{previous}}',
+    fromZero: 'None in {{previous}}',
   },
   chart: {
     day: '{{label}} by day',
@@ -78,6 +79,8 @@ export const reports = {
     upToDate: 'Up to date',
     plans: 'Plans',
     next: 'Next service',
+    dueDate: 'Due on',
+    dueOdometer: 'Due at',
     emptyTitle: 'No maintenance plans',
     emptyMessage: 'Plans are added under Maintenance on each vehicle.',
   },

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Card, Metrics, Text, TrendChart } from '../../components';
+import { Badge, Card, Text, TrendChart } from '../../components';
 import { spacing, useIsWide } from '../../theme';
 import type { DateRange } from '../../utils/calendar';
 import { useFormat } from '../../utils/format';
+import { FigureList } from './FigureList';
 import { describePreviousPeriod } from './periods';
 import type { Headline, ReportView } from './reportView';
 
@@ -113,7 +114,7 @@ export function ReportSummary({
       </View>
       {(isWide || hasMetricsOnPhone) && (
         <View style={isWide && styles.metricsColumn}>
-          <Metrics items={view.metrics} />
+          <FigureList metrics={view.metrics} />
         </View>
       )}
     </View>

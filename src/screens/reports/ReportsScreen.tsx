@@ -184,7 +184,7 @@ const useStyles = createStyles(colors => ({
     justifyContent: 'space-between',
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     backgroundColor: colors.surface,
   },
 }));

@@ -34,6 +34,11 @@ export function buildMaintenanceView(
     series: series.map(point => ({ ...point, value: point.doneCount })),
     metrics: [
       createCountMetric(
+        t('reports.maintenance.plans'),
+        totals.planCount,
+        format,
+      ),
+      createCountMetric(
         t('reports.maintenance.overdue'),
         totals.overdueCount,
         format,
@@ -74,6 +79,19 @@ export function buildMaintenanceView(
         getSortValue: row => row.nextPlan?.title ?? null,
         formatCell: row => row.nextPlan?.title ?? NO_VALUE,
       },
+      {
+        title: t('reports.maintenance.dueDate'),
+        minWidth: 96,
+        getSortValue: row => row.nextPlan?.dueDate ?? null,
+        formatCell: ({ nextPlan }) =>
+          nextPlan?.dueDate ? format.date(nextPlan.dueDate) : NO_VALUE,
+      },
+      createColumn(
+        t('reports.maintenance.dueOdometer'),
+        90,
+        row => row.nextPlan?.dueKm ?? null,
+        dueKm => format.odometer.format(dueKm).text,
+      ),
     ],
   };
 }

@@ -19,6 +19,7 @@ test.each([
   ['2027-01-08', '2027-01-08', 'the day before'],
   ['2027-01-04', '2027-01-10', 'the week before'],
   ['2027-01-01', '2027-01-10', 'the 10 days before'],
+  ['2026-02-01', '2027-01-10', 'the period before'],
   ['2027-02-01', '2027-02-28', 'the month before'],
   ['2027-01-01', '2027-03-31', 'the 3 months before'],
 ])('%s to %s is compared with %s', (from, to, expected) => {

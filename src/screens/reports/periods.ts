@@ -16,6 +16,7 @@ import {
 } from '../../utils/calendar';
 
 const DAYS_PER_WEEK = 7;
+const MAX_NAMED_DAY_COUNT = 31;
 
 export function getRecentDays(today: string, dayCount: number): DateRange {
   return { from: shiftDate(today, 1 - dayCount), to: today };
@@ -62,6 +63,9 @@ export function describePreviousPeriod(range: DateRange): string {
     });
   }
   const count = countDays(range);
+  if (count > MAX_NAMED_DAY_COUNT) {
+    return t('reports.previous.period');
+  }
   return count === DAYS_PER_WEEK
     ? t('reports.previous.week')
     : t('reports.previous.days', { count });

@@ -1,6 +1,6 @@
 import type { Column, VehicleTotals } from './reportView';
 
-export const NAME_MIN_WIDTH = 90;
+export const NAME_MIN_WIDTH = 84;
 /** A semibold digit of a cell, on average with its separators. */
 const CHARACTER_WIDTH = 7.6;
 const CELL_GAP = 6;
