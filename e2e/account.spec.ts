@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 import { logIn } from '../dev/client/accounts';
 import { extractCode } from '../dev/client/members';
-import { expect, mailbox, PASSWORD, signIn, stack, test } from './support';
+import {
+  createFleet,
+  expect,
+  mailbox,
+  PASSWORD,
+  signIn,
+  stack,
+  test,
+} from './support';
 
 const NEW_PASSWORD = 'another-browser-password';
 
@@ -36,8 +44,8 @@ test('the link and code of a reset mail replace a forgotten password', async ({
 test('the link of a verification mail opens its form after sign-in', async ({
   page,
   owner,
-  fleet: _,
 }) => {
+  await createFleet(owner);
   const mail = await mailbox.waitForMail(owner.email, /^Verify/);
   await page.goto(/^Enter the code: (\S+)/m.exec(mail.text)![1]!);
   await getField(page, 'E-mail').fill(owner.email);

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Account } from '../dev/client/accounts';
-import { addMember, extractCode, verifyEmail } from '../dev/client/members';
+import { extractCode, verifyEmail } from '../dev/client/members';
 import {
   createAccount,
   createEmailAddress,
@@ -25,10 +25,9 @@ async function readInviteLink(email: string) {
   return /^View invite: (\S+)/m.exec(text)![1]!;
 }
 
-async function createMember(owner: Account, fleetId: string) {
-  const member = await createAccount();
-  await addMember(mailbox, owner.api, member.api, { fleetId });
-  return member;
+async function findMemberId(owner: Account, fleetId: string) {
+  const { results } = await owner.api.get('/members', { query: { fleetId } });
+  return results.find(({ role }) => role === 'member')!.id;
 }
 
 function getButton(page: Page, name: string | RegExp) {
@@ -138,15 +137,10 @@ test('a link for another address stays usable after switching accounts', async (
 
 test('a member who opens a vehicle has no Edit or Delete action', async ({
   page,
-  owner,
-  fleet,
+  member,
   vehicle,
 }) => {
-  await signIn(
-    page,
-    await createMember(owner, fleet.id),
-    `vehicles/${vehicle.id}`,
-  );
+  await signIn(page, member, `vehicles/${vehicle.id}`);
 
   await expect(getButton(page, 'History')).toBeVisible();
   await expect(getButton(page, /Edit|Delete/)).toHaveCount(0);
@@ -155,19 +149,13 @@ test('a member who opens a vehicle has no Edit or Delete action', async ({
 test('a promoted member sees the owner’s actions at once', async ({
   page,
   owner,
+  member,
   fleet,
   vehicle,
 }) => {
-  await signIn(
-    page,
-    await createMember(owner, fleet.id),
-    `vehicles/${vehicle.id}`,
-  );
+  await signIn(page, member, `vehicles/${vehicle.id}`);
   await expect(getButton(page, 'History')).toBeVisible();
-  const { results } = await owner.api.get('/members', {
-    query: { fleetId: fleet.id },
-  });
-  const memberId = results.find(({ role }) => role === 'member')!.id;
+  const memberId = await findMemberId(owner, fleet.id);
 
   await owner.api.patch('/members/{memberId}', {
     path: { memberId },
@@ -180,19 +168,13 @@ test('a promoted member sees the owner’s actions at once', async ({
 test('a removed member’s open app leaves the fleet', async ({
   page,
   owner,
+  member,
   fleet,
   vehicle,
 }) => {
-  await signIn(
-    page,
-    await createMember(owner, fleet.id),
-    `vehicles/${vehicle.id}`,
-  );
+  await signIn(page, member, `vehicles/${vehicle.id}`);
   await expect(getButton(page, 'History')).toBeVisible();
-  const { results } = await owner.api.get('/members', {
-    query: { fleetId: fleet.id },
-  });
-  const memberId = results.find(({ role }) => role === 'member')!.id;
+  const memberId = await findMemberId(owner, fleet.id);
 
   await owner.api.delete('/members/{memberId}', { path: { memberId } });
 
@@ -204,9 +186,8 @@ test('a removed member’s open app leaves the fleet', async ({
 test('a sole owner hands the fleet over and leaves', async ({
   page,
   owner,
-  fleet,
+  member,
 }) => {
-  const member = await createMember(owner, fleet.id);
   await signIn(page, owner, 'members');
   await page.getByRole('button', { name: member.email }).click();
   await page.getByRole('radio', { name: /^Owner/ }).click();

@@ -1,7 +1,7 @@
 import { logInOrSignUp } from '../client/accounts';
 import { addMember } from '../client/members';
 import type { DemoContext, SeedModule } from './context';
-import { DEMO_MEMBER } from './logins';
+import { DEMO_MEMBER, DEMO_OWNER } from './logins';
 
 const INVITED_EMAIL = 'priya.nair@example.com';
 
@@ -11,6 +11,7 @@ async function seedMember({ stack, api, mailbox, fleet }: DemoContext) {
   if (fleets.some(({ id }) => id === fleet.id)) {
     return;
   }
+  await api.patch('/me', { body: { displayName: DEMO_OWNER.displayName } });
   await member.api.patch('/me', {
     body: { displayName: DEMO_MEMBER.displayName },
   });

@@ -9,7 +9,7 @@ export const account = {
   security: 'Security',
   verify: {
     title: 'Verify your e-mail',
-    banner: 'Verify your e-mail to get alerts by mail.',
+    banner: 'Verify your address to get alerts by e-mail.',
     bannerAction: 'Verify',
     heading: 'Check your inbox',
     message: 'Enter the 6-digit code that we sent to {{email}}.',

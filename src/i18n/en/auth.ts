@@ -21,7 +21,7 @@ export const auth = {
   },
   reset: {
     title: 'Check your inbox',
-    subtitle: 'If {{email}} has an account, a 6-digit code is on its way.',
+    subtitle: 'If {{email}} has an account, we’ve sent it a code.',
     submit: 'Save and sign in',
   },
   code: {

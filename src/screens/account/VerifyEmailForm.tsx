@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import * as z from 'zod/mini';
 import { resendVerificationCode, verifyEmail } from '../../api/account';
 import { StateMessage } from '../../components';
 import { useUser } from '../../store/account';
+import { spacing } from '../../theme';
 import { createSubmitHandler } from '../../utils/forms';
 import { CodeField, createCodeSchema } from '../auth/fields';
 import { ResendCodeButton } from '../auth/ResendCodeButton';
@@ -28,6 +30,7 @@ export function VerifyEmailForm({ title }: { title: string }) {
       <CodeField
         control={form.control}
         name="code"
+        style={styles.field}
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
@@ -40,3 +43,7 @@ export function VerifyEmailForm({ title }: { title: string }) {
     </StateMessage>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { marginBottom: spacing.sm },
+});

@@ -67,11 +67,11 @@ export function InviteCard({ invite, onJoin }: InviteCardProps) {
             })}
           </Text>
         </View>
-        <RoleBadge role={role} />
       </View>
-      <Text color="textMuted" style={styles.description}>
-        {t(`members.roleDescriptions.${role}`)}
-      </Text>
+      <View style={styles.role}>
+        <RoleBadge role={role} />
+        <Text color="textMuted">{t(`members.roleDescriptions.${role}`)}</Text>
+      </View>
       <View style={styles.row}>
         <Button
           variant="secondary"
@@ -96,5 +96,9 @@ export function InviteCard({ invite, onJoin }: InviteCardProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1 },
-  description: { marginVertical: spacing.xs },
+  role: {
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    marginVertical: spacing.xs,
+  },
 });
