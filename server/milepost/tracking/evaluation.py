@@ -83,7 +83,7 @@ def save_runs(runs: Collection[VehicleRun], indexes: Mapping[UUID, GeofenceIndex
 
 def evaluate_vehicles(arrivals_by_vehicle: ArrivalsByVehicle) -> None:
     """Apart from replays, the number of queries does not depend on the number of vehicles."""
-    vehicles = Vehicle.objects.filter(id__in=arrivals_by_vehicle)
+    vehicles = Vehicle.objects.filter(id__in=arrivals_by_vehicle).defer("created_at")
     fleet_ids = {arrivals[0].fleet_id for arrivals in arrivals_by_vehicle.values()}
     fleets, indexes = Fleet.objects.in_bulk(fleet_ids), get_geofence_indexes(fleet_ids)
     runs = {

@@ -113,10 +113,10 @@ class VehicleRun:
         progress, newest_ts = self.progress, self.previous_newest_ts
         for fix in self.fixes.values():
             progress.max_ts = max(progress.max_ts, fix.ts)
-            run = register_arrival(progress.future_fixes, fix)
-            if run and newest_ts and run.first_ts <= newest_ts:
-                start = get_interval_start(run.first_ts)
-                count = (min(run.last_ts, newest_ts) - start) // CHECKPOINT_INTERVAL + 1
+            ignored = register_arrival(progress.future_fixes, fix)
+            if ignored and newest_ts and ignored.first_ts <= newest_ts:
+                start = get_interval_start(ignored.first_ts)
+                count = (min(ignored.last_ts, newest_ts) - start) // CHECKPOINT_INTERVAL + 1
                 starts = (start + index * CHECKPOINT_INTERVAL for index in range(count))
                 self.request_replay(starts, fix.received_at)
         used = [fix for fix in self.fixes.values() if not is_ignored(progress.future_fixes, fix)]

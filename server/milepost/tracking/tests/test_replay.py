@@ -13,6 +13,7 @@ from milepost.history.tasks import rebuild_stale_summaries
 from milepost.ingest.keys import get_or_create_key
 from milepost.rules.engine import apply_fix
 from milepost.rules.tests.strategies import generate_fixes
+from milepost.rules.tests.tracks import Track
 from milepost.testing.factories import VehicleFactory
 from milepost.testing.trackers import evaluate_outbox, post_to_ingest
 from milepost.tracking.evaluation import evaluate_batch
@@ -83,6 +84,25 @@ def test_order_batch_size_and_duplicates_change_nothing(
 
     assert not FailedUpload.objects.exists()
     assert get_outcome(owner_client, disordered) == get_outcome(owner_client, ordered)
+
+
+@settings(
+    max_examples=15,
+    suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
+)
+@given(fixes=generate_fixes(TRACK_START, 8), random=st.randoms(use_true_random=True))
+def test_ignored_future_fixes_change_nothing(owner_client, fleet, monkeypatch, fixes, random):
+    monkeypatch.setattr("milepost.tracking.replay.WINDOW_FIX_COUNT", random.choice([2, 500]))
+    clean, disturbed = VehicleFactory.create_batch(2, fleet=fleet)
+    upload_fixes(clean, fixes)
+    arrivals = random.sample(fixes, len(fixes))
+    future_track = Track(timezone.now() + timedelta(hours=1)).drive(3000, interval=500)
+    for fix in future_track.fixes:
+        arrivals.insert(random.randrange(len(arrivals)), fix)
+
+    upload_fixes(disturbed, arrivals, batch_size=len(arrivals) // 8 + 1)
+
+    assert get_outcome(owner_client, disturbed) == get_outcome(owner_client, clean)
 
 
 def test_late_fix_replays_one_window_of_a_long_history(vehicle, replayed_fixes):
