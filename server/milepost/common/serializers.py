@@ -3,6 +3,7 @@
 import math
 from collections.abc import Mapping
 from typing import Any, TypeVar
+from uuid import UUID
 
 from django.db import models
 from inflection import camelize
@@ -22,6 +23,13 @@ class FloatField(serializers.FloatField):
         if not math.isfinite(value):
             self.fail("invalid")
         return value
+
+
+class UUIDField(serializers.UUIDField):
+    """Refuses a number or a boolean, which DRF would take as the UUID's integer value."""
+
+    def to_internal_value(self, data: Any) -> UUID:
+        return super().to_internal_value(str(data))
 
 
 def camelize_fields(fields: Mapping[str, AnyField]) -> dict[str, AnyField]:
@@ -47,6 +55,7 @@ class ModelSerializer(serializers.ModelSerializer[ModelT]):
     serializer_field_mapping = {
         **serializers.ModelSerializer.serializer_field_mapping,
         models.FloatField: FloatField,
+        models.UUIDField: UUIDField,
         EncryptedTextField: serializers.CharField,
     }
 

@@ -126,6 +126,8 @@ export function createTimeFormat(
     timeOfDay: formatTimeOfDay,
     /** Jan 8, with the year unless it is the current one */
     date: formatDate,
+    /** Jan 8, never with the year */
+    monthDay: formatMonthDay,
     /** Today, Yesterday, or Fri, Jan 8 */
     day: formatDay,
     dateRange: ({ from, to }: DateRange) =>
