@@ -18,7 +18,11 @@ const GEOFENCES: DemoGeofence[] = [
     alertOnEnter: false,
     alertOnExit: false,
   },
-  { name: 'North yard', ...buildCircle(BASES.northYard, 200) },
+  {
+    name: 'North yard',
+    ...buildCircle(BASES.northYard, 200),
+    vehicleNames: ['Truck 3', 'Truck 5'],
+  },
   {
     name: 'Wicker Park customers',
     kind: 'polygon',
@@ -29,7 +33,7 @@ const GEOFENCES: DemoGeofence[] = [
       [41.9029, -87.6869],
       [41.9118, -87.6874],
     ],
-    vehicleNames: ['Van 12', 'Van 9'],
+    vehicleNames: ['Van 12'],
     alertOnExit: false,
   },
   {
@@ -43,7 +47,7 @@ const GEOFENCES: DemoGeofence[] = [
       [41.8755, -87.6358],
       [41.8816, -87.6378],
     ],
-    vehicleNames: ['Truck 3', 'Truck 5', 'Truck 8'],
+    vehicleNames: ['Truck 5', 'Truck 8'],
     alertOnExit: false,
   },
 ];

@@ -70,7 +70,7 @@ export function ShapeHandle({
     <MapMarker
       isRaised
       coordinate={coordinate}
-      drag={{ onStart, onMove, onEnd: onMove, onPress: onSelect }}
+      drag={{ onStart, onMove, onPress: onSelect }}
     >
       <View
         accessible
