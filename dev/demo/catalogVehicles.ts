@@ -1,3 +1,4 @@
+import { KM_PER_UNIT } from '../../src/utils/format/units';
 import { getVehicleProfiles } from './catalog';
 import type { DemoContext } from './context';
 
@@ -9,4 +10,9 @@ export function listCatalogVehicles({ vehicles }: DemoContext) {
       ({ deviceId }) =>
         vehicles.find(vehicle => vehicle.deviceId === deviceId) ?? [],
     );
+}
+
+/** An odometer reading as a driver would type it. */
+export function roundToMiles(odometerKm: number): number {
+  return Math.round(odometerKm / KM_PER_UNIT.mi) * KM_PER_UNIT.mi;
 }

@@ -1,6 +1,6 @@
 import { getCalendarDate, shiftDate } from '../../src/utils/calendar';
 import type { Schemas } from '../client/api';
-import { listCatalogVehicles } from './catalogVehicles';
+import { listCatalogVehicles, roundToMiles } from './catalogVehicles';
 import type { SeedModule } from './context';
 
 const DAILY_DISTANCE_KM = 240;
@@ -19,7 +19,7 @@ const TRUCK_CONSUMPTION_FACTOR = 1.8;
 
 /** A repeatable factor within `spread` of 1. */
 const getVariation = (seed: number, spread: number) =>
-  1 + spread * Math.sin(seed * 2.1);
+  1 + spread * (Math.sin(seed * 0.55) * 0.7 + Math.sin(seed * 2.6) * 0.3);
 
 function buildEntries(
   vehicle: Schemas['Vehicle'],
@@ -45,9 +45,11 @@ function buildEntries(
       vehicleId: vehicle.id,
       date: shiftDate(today, -ageDays),
       litres,
-      cost: Number((litres * price * getVariation(seed / 7, 0.04)).toFixed(2)),
+      cost: Number((litres * price * getVariation(seed / 2, 0.04)).toFixed(2)),
       currency: 'USD',
-      odometerKm: vehicle.odometerKm - ageDays * DAILY_DISTANCE_KM,
+      odometerKm: roundToMiles(
+        vehicle.odometerKm - ageDays * DAILY_DISTANCE_KM,
+      ),
       isFullTank,
     };
   }).filter(entry => entry.odometerKm >= 0);

@@ -2,7 +2,7 @@ import { getCalendarDate, shiftDate } from '../../src/utils/calendar';
 import { KM_PER_UNIT } from '../../src/utils/format/units';
 import type { Schemas } from '../client/api';
 import type { VehicleName } from './catalog';
-import { listCatalogVehicles } from './catalogVehicles';
+import { listCatalogVehicles, roundToMiles } from './catalogVehicles';
 import type { DemoContext, SeedModule } from './context';
 
 const DAILY_MILES = 150;
@@ -43,9 +43,8 @@ async function createPlan(
   const intervalMiles = everyMiles ?? intervalDays * LONG_TERM_DAILY_MILES;
   const buildService = (share: number) => ({
     date: shiftDate(today, -Math.round(share * intervalDays)),
-    odometerKm: Math.max(
-      0,
-      vehicle.odometerKm - share * intervalMiles * KM_PER_UNIT.mi,
+    odometerKm: roundToMiles(
+      Math.max(0, vehicle.odometerKm - share * intervalMiles * KM_PER_UNIT.mi),
     ),
   });
   const latest = buildService(usedShare);

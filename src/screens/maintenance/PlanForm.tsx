@@ -46,11 +46,9 @@ export function PlanForm({ vehicle, plan }: PlanFormProps) {
       title: plan?.title ?? '',
       ...getIntervalInput(plan ?? { everyKm: null, everyDays: null }, format),
       lastDoneAt: plan?.lastDoneAt ?? format.getToday(),
-      lastDoneKm: formatOdometerInput(
-        format,
-        plan?.lastDoneKm ?? vehicle.odometerKm,
-        plan ? 1 : 0,
-      ),
+      lastDoneKm: plan
+        ? formatOdometerInput(format, plan.lastDoneKm)
+        : formatOdometerInput(format, vehicle.odometerKm, 0),
     },
   });
   const { control } = form;

@@ -19,7 +19,7 @@ export function OfflineServices() {
     showToast(t('offline.refusedToast', { count }), {
       icon: 'circle-exclamation',
       color: 'dangerText',
-      onPress: () => navigationRef.navigate('UnsyncedEdits'),
+      onPress: fleet && (() => navigationRef.navigate('UnsyncedEdits')),
     }),
   );
   return fleet ? <PlanPreloader /> : null;

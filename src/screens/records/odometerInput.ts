@@ -14,7 +14,7 @@ export function createOdometerSchema(format: Format) {
 export function formatOdometerInput(
   format: Format,
   odometerKm: number,
-  maxDigits = 1,
+  maxDigits?: number,
 ): string {
   return format.numberInput(format.odometer.toDisplay(odometerKm), maxDigits);
 }
