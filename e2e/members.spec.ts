@@ -191,6 +191,7 @@ test('a sole owner hands the fleet over and leaves', async ({
   await signIn(page, owner, 'members');
   await page.getByRole('button', { name: member.email }).click();
   await page.getByRole('radio', { name: /^Owner/ }).click();
+  await getButton(page, 'Make owner').click();
 
   await getButton(page, 'Leave fleet').click();
   await getButton(page, 'Leave').click();

@@ -4932,9 +4932,6 @@ components:
           type: string
           minLength: 1
           maxLength: 128
-        displayName:
-          type: string
-          maxLength: 60
       required:
       - email
       - password

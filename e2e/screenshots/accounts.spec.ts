@@ -111,7 +111,7 @@ captureScreen('fleet-switcher', {
 
 captureScreen('members', {
   path: 'members',
-  filled: findText('2 people'),
+  filled: findText('1 owner'),
   request: '/members',
   states: { loading: true, error: true, offline: true, member: true },
   isMain: true,

@@ -37,17 +37,13 @@ class CredentialsSerializer(EmailSerializer, PasswordSerializer):
     pass
 
 
-class NewCredentialsSerializer(CredentialsSerializer):
+class SignUpSerializer(CredentialsSerializer):
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
         validate_new_password(attrs["password"], attrs["email"], "password")
         return attrs
 
 
-class SignUpSerializer(NewCredentialsSerializer):
-    display_name = serializers.CharField(max_length=60, required=False, allow_blank=True)
-
-
-class PasswordResetSerializer(NewCredentialsSerializer, CodeSerializer):
+class PasswordResetSerializer(SignUpSerializer, CodeSerializer):
     pass
 
 

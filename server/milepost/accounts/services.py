@@ -16,11 +16,11 @@ from milepost.fleets.members import leave_all_fleets
 from milepost.realtime.events import publish_access_change, publish_user_change
 
 
-def create_account(email: str, password: str, client_ip: str, display_name: str = "") -> User:
+def create_account(email: str, password: str, client_ip: str) -> User:
     count_anonymous_mail(client_ip)
     try:
         with bypass_row_security():
-            user = User.objects.create_user(email, password, display_name=display_name)
+            user = User.objects.create_user(email, password)
             send_code(user.email, CodePurpose.VERIFICATION)
     except IntegrityError as error:
         raise Conflict("An account with this e-mail already exists.", "duplicate_email") from error

@@ -1,7 +1,11 @@
 export const members = {
   title: 'Members',
-  count_one: '{{count}} person',
-  count_other: '{{count}} people',
+  groups: {
+    owner_one: '{{count}} owner',
+    owner_other: '{{count}} owners',
+    member_one: '{{count}} member',
+    member_other: '{{count}} members',
+  },
   you: '{{name}} (you)',
   saving: 'Saving',
   role: 'Role',
@@ -15,6 +19,12 @@ export const members = {
   roleChanged: {
     owner: '{{name}} is now an owner',
     member: '{{name}} is now a member',
+  },
+  promote: {
+    title: 'Make {{name}} an owner?',
+    message:
+      'They will be able to change or delete {{fleet}}, and to remove other owners.',
+    confirm: 'Make owner',
   },
   stepDown: {
     title: 'Become a member?',

@@ -5,14 +5,14 @@ import { useIsOnline } from '../../api/reachability';
 import { Banner, Button, Card, ListRow, Sheet } from '../../components';
 import { useIsOwner, useUser } from '../../store/account';
 import { Avatar, getPersonName } from './Avatar';
-import { RoleBadge, RolePicker } from './RolePicker';
+import { RolePicker } from './RolePicker';
 import { RowSpinner } from './RowSpinner';
 import { useMemberActions } from './useMemberActions';
 
-function compareMembers(first: Member, second: Member): number {
-  const roleOrder =
-    Number(second.role === 'owner') - Number(first.role === 'owner');
-  return roleOrder || getPersonName(first).localeCompare(getPersonName(second));
+const ROLES_IN_LIST_ORDER = ['owner', 'member'] as const;
+
+function compareNames(first: Member, second: Member): number {
+  return getPersonName(first).localeCompare(getPersonName(second));
 }
 
 export function isSoleOwner(member: Member, members: Member[]): boolean {
@@ -72,28 +72,34 @@ export function MemberList({ members }: { members: Member[] }) {
     );
   }
 
+  function renderRow(member: Member) {
+    const name = getPersonName(member);
+    return (
+      <ListRow
+        key={member.id}
+        leading={<Avatar person={member} />}
+        title={member.userId === user.id ? t('members.you', { name }) : name}
+        subtitle={member.displayName ? member.email : undefined}
+        trailing={member.id === busyMemberId && <RowSpinner />}
+        hasChevron={isOwner}
+        onPress={isOwner ? () => setSelectedId(member.id) : undefined}
+      />
+    );
+  }
+
   return (
-    <Card title={t('members.count', { count: members.length })}>
-      {[...members].sort(compareMembers).map(member => {
-        const name = getPersonName(member);
+    <>
+      {ROLES_IN_LIST_ORDER.map(role => {
+        const group = members.filter(member => member.role === role);
         return (
-          <ListRow
-            key={member.id}
-            leading={<Avatar person={member} />}
-            title={
-              member.userId === user.id ? t('members.you', { name }) : name
-            }
-            subtitle={member.displayName ? member.email : undefined}
-            trailing={
-              member.id === busyMemberId ? (
-                <RowSpinner />
-              ) : (
-                <RoleBadge role={member.role} />
-              )
-            }
-            hasChevron={isOwner}
-            onPress={isOwner ? () => setSelectedId(member.id) : undefined}
-          />
+          group.length > 0 && (
+            <Card
+              key={role}
+              title={t(`members.groups.${role}`, { count: group.length })}
+            >
+              {group.sort(compareNames).map(renderRow)}
+            </Card>
+          )
         );
       })}
       {isOwner && selectedMember && (
@@ -101,6 +107,6 @@ export function MemberList({ members }: { members: Member[] }) {
           {renderActions(selectedMember)}
         </Sheet>
       )}
-    </Card>
+    </>
   );
 }

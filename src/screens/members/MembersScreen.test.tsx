@@ -106,8 +106,9 @@ test('the only owner is told why they cannot leave', async () => {
 test('an owner promotes a member', async () => {
   await openMembers();
   await pressControl(/Marcus/);
-
   await pressControl(/Owner/, 'radio');
+
+  await pressControl('Make owner');
 
   expect(await screen.findByText('Marcus is now an owner')).toBeOnTheScreen();
 });
@@ -119,7 +120,8 @@ test('a confirmed removal takes the member off the list', async () => {
 
   await pressControl('Remove');
 
-  expect(await screen.findByText('1 person')).toBeOnTheScreen();
+  await screen.findByText('Marcus was removed');
+  expect(screen.queryByText('marcus@example.com')).toBeNull();
 });
 
 test('a cancelled removal sends no request', async () => {
@@ -175,7 +177,7 @@ test('a revoked invite leaves the list', async () => {
 
 test('inviting is disabled while offline', async () => {
   const { setOnline } = await openMembers();
-  await screen.findByText('2 people');
+  await screen.findByText('1 owner');
 
   await setOnline(false);
 

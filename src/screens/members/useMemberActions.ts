@@ -9,7 +9,7 @@ import { confirmAction, showErrorToast, showToast } from '../../components';
 import { useFleet, useUser } from '../../store/account';
 import { getPersonName } from './Avatar';
 
-/** Each action confirms where access is lost, and reports its result in a toast. */
+/** Each action asks first if the user cannot undo it, and reports its result in a toast. */
 export function useMemberActions() {
   const { t } = useTranslation();
   const user = useUser();
@@ -17,15 +17,27 @@ export function useMemberActions() {
   const roleChange = useChangeRole();
   const removal = useRemoveMember();
 
+  function confirmMemberAction(
+    action: 'promote' | 'stepDown' | 'leave' | 'remove',
+    member: Member,
+  ) {
+    const values = { fleet, name: getPersonName(member) };
+    return confirmAction({
+      title: t(`members.${action}.title`, values),
+      message: t(`members.${action}.message`, values),
+      confirmLabel: t(`members.${action}.confirm`),
+      isDestructive: action !== 'promote',
+    });
+  }
+
   async function changeRole(member: Member, role: Role) {
-    const isConfirmed =
-      member.userId !== user.id ||
-      (await confirmAction({
-        title: t('members.stepDown.title'),
-        message: t('members.stepDown.message', { fleet }),
-        confirmLabel: t('members.stepDown.confirm'),
-      }));
-    if (isConfirmed) {
+    const isOwnRole = member.userId === user.id;
+    // Demoting someone else is the one change that the user can always undo.
+    const needsConfirmation = role === 'owner' || isOwnRole;
+    if (
+      !needsConfirmation ||
+      (await confirmMemberAction(isOwnRole ? 'stepDown' : 'promote', member))
+    ) {
       const message = t(`members.roleChanged.${role}`, {
         name: getPersonName(member),
       });
@@ -37,14 +49,11 @@ export function useMemberActions() {
 
   async function removeMember(member: Member) {
     const action = member.userId === user.id ? 'leave' : 'remove';
-    const values = { fleet, name: getPersonName(member) };
-    const isConfirmed = await confirmAction({
-      title: t(`members.${action}.title`, values),
-      message: t(`members.${action}.message`, values),
-      confirmLabel: t(`members.${action}.confirm`),
-    });
-    if (isConfirmed) {
-      const message = t(`members.${action}.done`, values);
+    if (await confirmMemberAction(action, member)) {
+      const message = t(`members.${action}.done`, {
+        fleet,
+        name: getPersonName(member),
+      });
       await removal
         .mutateAsync(member.id)
         .then(() => showToast(message), showErrorToast);

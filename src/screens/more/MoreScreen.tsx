@@ -6,6 +6,7 @@ import { VerifyEmailBanner } from '../account/VerifyEmailBanner';
 import { FleetSwitcher } from '../fleets/FleetSwitcher';
 import { InviteBanner } from '../fleets/InviteBanner';
 import { Avatar } from '../members/Avatar';
+import { UnsyncedEditsRow } from '../offline/UnsyncedEditsRow';
 
 const DESTINATION_ICONS = {
   Geofences: 'draw-polygon',
@@ -36,6 +37,7 @@ export function MoreScreen() {
     <Screen isTab title={t('tabs.More')}>
       <InviteBanner />
       <VerifyEmailBanner />
+      <UnsyncedEditsRow />
       <Card title={t('more.fleet')}>
         <FleetSwitcher />
         <DestinationRow name="Geofences" />

@@ -5,6 +5,7 @@ import { Card, ListRow, Screen, Text } from '../../components';
 import { useFleet, useIsOwner } from '../../store/account';
 import { SignOutButton } from '../account/SignOutButton';
 import { getTimeZoneOption } from '../fleets/timeZones';
+import { PermissionBanner } from '../notifications/PermissionBanner';
 import { DataCredits } from './DataCredits';
 import { ThemeSettings } from './ThemeSettings';
 import { UnitSettings } from './UnitSettings';
@@ -20,6 +21,7 @@ export function SettingsScreen() {
   });
   return (
     <Screen title={t('settings.title')}>
+      <PermissionBanner />
       <Card>
         <ListRow
           icon="bell"
