@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from milepost.common.serializers import FloatField, Serializer
+from milepost.common.serializers import FloatField, Serializer, UUIDField
 from milepost.vehicles.models import MAX_ODOMETER_KM
 
 MIN_LITRES = 0.001
@@ -26,5 +26,5 @@ class FuelEntryValuesSerializer(Serializer):
 
 
 class NewFuelEntrySerializer(FuelEntryValuesSerializer):
-    id = serializers.UUIDField(required=False, help_text="A repeated ID is the same entry.")
-    vehicle_id = serializers.UUIDField()
+    id = UUIDField(required=False, help_text="A repeated ID is the same entry.")
+    vehicle_id = UUIDField()

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from milepost.common.serializers import FloatField, Serializer
+from milepost.common.serializers import FloatField, Serializer, UUIDField
 from milepost.maintenance.models import MAX_TITLE_LENGTH
 from milepost.vehicles.models import MAX_ODOMETER_KM
 
@@ -24,12 +24,12 @@ class PlanSettingsSerializer(Serializer):
 
 
 class NewPlanSerializer(PlanSettingsSerializer):
-    id = serializers.UUIDField(required=False, help_text="A repeated ID is the same plan.")
-    vehicle_id = serializers.UUIDField()
+    id = UUIDField(required=False, help_text="A repeated ID is the same plan.")
+    vehicle_id = UUIDField()
 
 
 class NewServiceRecordSerializer(Serializer):
-    id = serializers.UUIDField(required=False, help_text="A repeated ID is the same record.")
+    id = UUIDField(required=False, help_text="A repeated ID is the same record.")
     date = serializers.DateField(required=False, help_text="Defaults to today.")
     odometer_km = FloatField(
         min_value=0,

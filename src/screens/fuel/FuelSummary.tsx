@@ -62,7 +62,7 @@ function ConsumptionCard({
           kind="line"
           label={t('fuel.trendLabel', { unit: consumption.unit, values })}
           points={trend.map(point => ({
-            label: format.date(point.date),
+            label: format.monthDay(point.date),
             value: consumption.toDisplay(point.litresPer100Km),
           }))}
         />

@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
   progress: { marginTop: spacing.xs },
   actions: { flexDirection: 'row', alignItems: 'center' },
   // The 44-point target overlaps the gaps, so that the row keeps the height of its chip.
-  editButton: { marginVertical: -spacing.xs },
+  editButton: { marginVertical: -spacing.xs, marginLeft: -spacing.lg },
 });

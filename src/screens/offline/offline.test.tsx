@@ -210,3 +210,15 @@ test('deleting an entry that is already gone succeeds', async () => {
   await waitForSync();
   expect(screen.queryByText('Not saved')).toBeNull();
 });
+
+test('signing out with an unsynced edit asks first', async () => {
+  const { server, platform } = await renderLog();
+  server.fail('post', '/fuel', 503);
+  await addFillUp('12', '10500');
+  screen.unmount();
+  await renderApp({ path: 'settings', server, platform, isSignedIn: false });
+
+  await pressControl('Sign out');
+
+  expect(screen.getByText('Sign out and lose your edits?')).toBeOnTheScreen();
+});

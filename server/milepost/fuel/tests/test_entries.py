@@ -42,6 +42,7 @@ def test_last_entry_of_a_page_has_its_consumption(member_client, vehicle):
 @pytest.mark.parametrize(
     ("fields", "expected_path"),
     [
+        ({"id": True}, "id"),
         ({"litres": 0}, "litres"),
         ({"litres": "inf"}, "litres"),
         ({"cost": -1}, "cost"),

@@ -32,6 +32,7 @@ def test_new_plan_starts_today_at_the_current_odometer(owner_client, fleet, body
 @pytest.mark.parametrize(
     ("fields", "expected_path"),
     [
+        ({"id": True}, "id"),
         ({"title": " "}, "title"),
         ({"everyKm": None}, "everyKm"),
         ({"everyKm": 0}, "everyKm"),
