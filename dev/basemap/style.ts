@@ -4,7 +4,7 @@ import type {
   SymbolLayerSpecification,
 } from 'maplibre-gl';
 import type { GetBasemapStyle } from '../../src/platform/map';
-import { BOUNDS, SOURCE_ZOOM, TILE_PATH } from './coverage';
+import { BOUNDS, OUTER_LAKE, SOURCE_ZOOM, TILE_PATH } from './coverage';
 
 const PALETTES = {
   light: {
@@ -114,6 +114,7 @@ export function createOfflineBasemap(serverUrl: string): GetBasemapStyle {
       center: [-87.65, 41.89],
       zoom: 12.5,
       sources: {
+        lake: { type: 'geojson', data: OUTER_LAKE },
         [SOURCE]: {
           type: 'vector',
           tiles: [`${serverUrl}${TILE_PATH}/{z}/{x}/{y}.mvt`],
@@ -127,6 +128,12 @@ export function createOfflineBasemap(serverUrl: string): GetBasemapStyle {
           id: 'land',
           type: 'background',
           paint: { 'background-color': palette.land },
+        },
+        {
+          id: 'lake',
+          type: 'fill',
+          source: 'lake',
+          paint: { 'fill-color': palette.water },
         },
         {
           id: 'parks',

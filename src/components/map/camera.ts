@@ -23,7 +23,7 @@ interface WorldPoint {
 const TILE_SIZE = 512;
 const MAX_LATITUDE = 85.05;
 /** Room around fitted coordinates for a marker, its label and the controls. */
-const FIT_MARGIN = { horizontal: 64, vertical: 60 };
+const FIT_MARGIN = { horizontal: 64, vertical: 56 };
 
 function project({ lat, lon }: Coordinate): WorldPoint {
   const clampedLat = Math.min(Math.max(lat, -MAX_LATITUDE), MAX_LATITUDE);
@@ -123,7 +123,7 @@ export function fitCamera(
   };
 }
 
-/** Keeps at least half of `length`, for small maps. */
+/** Keeps at least 60% of `length`, for small maps. */
 function subtractMargin(length: number, margin: number): number {
-  return Math.max(length - 2 * margin, length / 2, 1);
+  return Math.max(length - 2 * margin, length * 0.6, 1);
 }

@@ -25,7 +25,7 @@ import {
   type MapViewHandle,
 } from '../../components/map';
 import type { ScreenProps } from '../../navigation/routeDefinitions';
-import { spacing } from '../../theme';
+import { radius, sizes, spacing } from '../../theme';
 import { NO_VALUE, useFormat } from '../../utils/format';
 import { LocationRow } from '../vehicles/VehicleOverview';
 import type { FollowRoutes } from './routes';
@@ -64,7 +64,9 @@ export function FollowScreen({ route }: ScreenProps<FollowRoutes, 'Follow'>) {
       topControls={
         <View style={styles.topRow}>
           <BackButton style={floatingStyle} />
-          <ConnectionBadge />
+          <View style={[styles.badge, floatingStyle]}>
+            <ConnectionBadge />
+          </View>
         </View>
       }
       mapButtons={
@@ -137,7 +139,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
-  recentre: { minHeight: 44 },
+  badge: { borderRadius: radius.capsule },
+  recentre: { minHeight: sizes.touchTarget },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

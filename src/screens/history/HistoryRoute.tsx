@@ -17,6 +17,9 @@ import {
 } from './timeline';
 
 const GAP_LINE_WIDTH = 1.5;
+const UNFOCUSED_COLOR = `${markerColors.parked}80`;
+/** With more trips than this, lines of the default width hide the streets. */
+const DENSE_TRIP_COUNT = 5;
 
 interface HistoryRouteProps {
   entries: TimelineEntry[];
@@ -60,12 +63,13 @@ export const HistoryRoute = memo(function HistoryRoute({
         })),
       ...otherTrips.map(({ route }) => ({
         coordinates: route,
-        color: markerColors.parked,
+        color: UNFOCUSED_COLOR,
         width: 2,
       })),
       ...focusedTrips.map(({ route }) => ({
         coordinates: route,
         color: hasPlayhead ? colors.controlBorder : colors.accentText,
+        width: focusedTrips.length > DENSE_TRIP_COUNT ? 2.5 : undefined,
       })),
     ];
   }, [entries, trips, selectedTrip, focusedTrips, hasPlayhead, colors]);
