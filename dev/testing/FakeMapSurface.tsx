@@ -7,7 +7,6 @@ import {
   type Coordinate,
   type MapFeatures,
   type MapMarkerProps,
-  type MapOverlayProps,
   type MapSurfaceProps,
 } from '../../src/platform/map';
 
@@ -15,7 +14,7 @@ function FakeMarker({ children }: MapMarkerProps) {
   return <View>{children}</View>;
 }
 
-function FakeOverlay(_: MapOverlayProps) {
+function FakeOverlay() {
   return null;
 }
 

@@ -10,7 +10,7 @@ const getButton = (name: string | RegExp) => (page: Page) =>
 const getTripRow = getButton(/→/);
 
 captureScreen('live-map', {
-  filled: getButton(/^Van \d+, Moving$/),
+  filled: getButton(/, (Moving|Idle|Parked|Offline|zoom in)$/),
   request: '/vehicles',
   states: {
     loading: true,

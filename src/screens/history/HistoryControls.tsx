@@ -75,7 +75,7 @@ export function HistoryControls({
               style={[styles.title, styles.vehicleTitle]}
               onPress={() => setIsPickingVehicle(true)}
             >
-              <Text weight="medium" numberOfLines={1}>
+              <Text weight="medium" numberOfLines={1} align="right">
                 {vehicle.name}
               </Text>
             </Touchable>
@@ -86,7 +86,7 @@ export function HistoryControls({
             style={styles.title}
             onPress={() => onPickingRangeChange(true)}
           >
-            <Text weight="medium" numberOfLines={1}>
+            <Text weight="medium" numberOfLines={2}>
               {rangeText}
             </Text>
           </Touchable>

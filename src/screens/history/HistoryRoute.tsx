@@ -9,6 +9,7 @@ import {
   type MapLine,
 } from '../../components/map';
 import { markerColors, useTheme } from '../../theme';
+import { getRouteWidth } from './getRouteWidth';
 import type { PlaybackStore } from './playbackStore';
 import {
   getEntryCoordinates,
@@ -18,8 +19,6 @@ import {
 
 const GAP_LINE_WIDTH = 1.5;
 const UNFOCUSED_COLOR = `${markerColors.parked}80`;
-/** With more trips than this, lines of the default width hide the streets. */
-const DENSE_TRIP_COUNT = 5;
 
 interface HistoryRouteProps {
   entries: TimelineEntry[];
@@ -69,7 +68,7 @@ export const HistoryRoute = memo(function HistoryRoute({
       ...focusedTrips.map(({ route }) => ({
         coordinates: route,
         color: hasPlayhead ? colors.controlBorder : colors.accentText,
-        width: focusedTrips.length > DENSE_TRIP_COUNT ? 2.5 : undefined,
+        width: getRouteWidth(focusedTrips.length),
       })),
     ];
   }, [entries, trips, selectedTrip, focusedTrips, hasPlayhead, colors]);

@@ -9,6 +9,7 @@ import {
   VehicleDisc,
 } from '../../components/map';
 import { useTheme } from '../../theme';
+import { getRouteWidth } from './getRouteWidth';
 import type { PlaybackStore } from './playbackStore';
 import {
   getTravelledPath,
@@ -30,6 +31,7 @@ export function PlaybackOverlay({
 }: PlaybackOverlayProps) {
   const { t } = useTranslation();
   const color = useTheme().colors.accentText;
+  const width = getRouteWidth(trips.length);
   const offsetMs = useStore(playback, state => state.offsetMs);
   const sample =
     offsetMs !== null && track.durationMs > 0
@@ -41,8 +43,8 @@ export function PlaybackOverlay({
     () =>
       trips
         .slice(0, tripIndex ?? 0)
-        .map(({ route }) => ({ coordinates: route, color })),
-    [trips, tripIndex, color],
+        .map(({ route }) => ({ coordinates: route, color, width })),
+    [trips, tripIndex, color, width],
   );
 
   return (

@@ -37,6 +37,31 @@ export const SpeedChart = memo(function SpeedChart({
 
   return (
     <View aria-hidden style={styles.chart}>
+      {speedLimitKmh !== undefined && (
+        <View
+          style={[
+            styles.limit,
+            { top: getY(speedLimitKmh) - LIMIT_LABEL_HEIGHT / 2 },
+          ]}
+        >
+          <View style={styles.limitLine}>
+            <Svg width="100%" height={2}>
+              <Line
+                x2="100%"
+                y1={1}
+                y2={1}
+                stroke={colors.overspeed}
+                strokeDasharray="3 4"
+              />
+            </Svg>
+          </View>
+          <Text size="caption" color="overspeed" maxFontSizeMultiplier={1.2}>
+            {t('history.playback.limit', {
+              speed: format.speed.format(speedLimitKmh).value,
+            })}
+          </Text>
+        </View>
+      )}
       <Svg
         width="100%"
         height={HEIGHT}
@@ -56,40 +81,20 @@ export const SpeedChart = memo(function SpeedChart({
           strokeLinejoin="round"
           vectorEffect="non-scaling-stroke"
         />
-        {speedLimitKmh !== undefined && (
-          <Line
-            x2={lastX}
-            y1={getY(speedLimitKmh)}
-            y2={getY(speedLimitKmh)}
-            stroke={colors.overspeed}
-            strokeDasharray="3 4"
-            vectorEffect="non-scaling-stroke"
-          />
-        )}
       </Svg>
-      {speedLimitKmh !== undefined && (
-        <Text
-          size="caption"
-          color="overspeed"
-          maxFontSizeMultiplier={1.2}
-          style={[
-            styles.limit,
-            {
-              top: getY(speedLimitKmh) - LIMIT_LABEL_HEIGHT / 2,
-              backgroundColor: colors.background,
-            },
-          ]}
-        >
-          {t('history.playback.limit', {
-            speed: format.speed.format(speedLimitKmh).value,
-          })}
-        </Text>
-      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   chart: { pointerEvents: 'none' },
-  limit: { position: 'absolute', right: 0, paddingLeft: spacing.xs },
+  limit: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  limitLine: { flex: 1 },
 });
