@@ -41,9 +41,7 @@ test('adding a vehicle leads to its confirmed first fix', async ({
   });
 
   await expect(page.getByText('Tracker connected')).toBeVisible();
-  await expect(
-    page.getByRole('region', { name: 'Map' }).getByLabel('Van 20, Moving'),
-  ).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Van 20, Moving' })).toBeVisible();
   await expectAccessible(page);
 });
 

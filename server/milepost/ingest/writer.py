@@ -1,6 +1,7 @@
 """Group commit: one thread per process stores whatever queued during its previous commit."""
 
 import logging
+import math
 import queue
 import threading
 import time
@@ -28,6 +29,7 @@ class Writer:
     def __init__(self) -> None:
         self.queue: queue.Queue[QueuedRequest] = queue.Queue(MAX_QUEUED_REQUESTS)
         self.uptime_deadline = 0.0
+        self.commit_deadline = math.inf
         self.is_running = False
         self.thread = threading.Thread(target=self.run, name="ingest-writer", daemon=True)
 
@@ -44,6 +46,9 @@ class Writer:
 
     def submit_request(self, request: IngestRequest) -> IngestOutcome:
         """Return after the commit. A 503 tells the tracker to resend, which is idempotent."""
+        # Behind a stuck commit, waiting requests would hold every server thread in turn.
+        if time.monotonic() > self.commit_deadline:
+            raise ServiceUnavailable
         future: Future[IngestOutcome] = Future()
         try:
             self.queue.put_nowait((request, future))
@@ -53,7 +58,10 @@ class Writer:
 
     def run(self) -> None:
         while self.is_running:
-            self.commit_requests(self.dequeue_requests())
+            queued = self.dequeue_requests()
+            self.commit_deadline = time.monotonic() + COMMIT_TIMEOUT_SECONDS
+            self.commit_requests(queued)
+            self.commit_deadline = math.inf
         connection.close()
 
     def dequeue_requests(self) -> list[QueuedRequest]:

@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, Dot, Heading, List } from '../../components';
-import { spacing, useTheme } from '../../theme';
+import { createStyles, sizes, spacing, useTheme } from '../../theme';
 import type { ReportView } from './reportView';
 import {
   fitColumns,
@@ -16,6 +16,41 @@ import { HeaderRow, ROW_FRAME_WIDTH, TableEnd, ValueRow } from './TableRows';
 /** The summary is the list's child 0, and the column headings are child 1. */
 const STICKY_INDICES = [1];
 const MAX_FONT_SCALE = 2;
+
+interface TableTitleProps {
+  pageIndex: number;
+  pageCount: number;
+  onTurnPage(): void;
+}
+
+function TableTitle({ pageIndex, pageCount, onTurnPage }: TableTitleProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <View style={styles.titleRow}>
+      <Heading style={styles.title}>{t('reports.table.title')}</Heading>
+      {pageCount > 1 && (
+        <>
+          {Array.from({ length: pageCount }, (_, index) => (
+            <Dot
+              key={index}
+              size={6}
+              color={
+                index === pageIndex ? colors.accentText : colors.controlBorder
+              }
+            />
+          ))}
+          <Button
+            variant="text"
+            label={t('reports.table.moreColumns')}
+            onPress={onTurnPage}
+          />
+        </>
+      )}
+    </View>
+  );
+}
 
 interface ReportTableProps<Totals> {
   view: ReportView<Totals>;
@@ -33,7 +68,7 @@ export function ReportTable<Totals>({
   onRefresh,
 }: ReportTableProps<Totals>) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const styles = useStyles();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(windowWidth - 2 * spacing.md);
   const [pageTurnCount, setPageTurnCount] = useState(0);
@@ -69,7 +104,16 @@ export function ReportTable<Totals>({
 
   function renderItem({ item }: { item: (typeof items)[number] }) {
     if (item === 'header') {
-      return <HeaderRow columns={columns} order={order} onSort={changeOrder} />;
+      return (
+        <View style={styles.stickyHeader}>
+          <TableTitle
+            pageIndex={pageIndex}
+            pageCount={pages.length}
+            onTurnPage={() => setPageTurnCount(pageIndex + 1)}
+          />
+          <HeaderRow columns={columns} order={order} onSort={changeOrder} />
+        </View>
+      );
     }
     if (item === 'total') {
       return (
@@ -96,35 +140,12 @@ export function ReportTable<Totals>({
       keyExtractor={item => (typeof item === 'string' ? item : item.vehicleId)}
       renderItem={renderItem}
       stickyHeaderIndices={STICKY_INDICES}
-      // Android crashes when it clips a sticky row that changes.
+      // The sticky row's layout position scrolls out of view, where Android would clip it.
       removeClippedSubviews={false}
       ItemSeparatorComponent={null}
       ListHeaderComponent={
         <View onLayout={event => setWidth(event.nativeEvent.layout.width)}>
           {summary}
-          <View style={styles.caption}>
-            <Heading style={styles.title}>{t('reports.table.title')}</Heading>
-            {pages.length > 1 && (
-              <>
-                {pages.map((_, index) => (
-                  <Dot
-                    key={index}
-                    size={6}
-                    color={
-                      index === pageIndex
-                        ? colors.accentText
-                        : colors.controlBorder
-                    }
-                  />
-                ))}
-                <Button
-                  variant="text"
-                  label={t('reports.table.moreColumns')}
-                  onPress={() => setPageTurnCount(pageIndex + 1)}
-                />
-              </>
-            )}
-          </View>
         </View>
       }
       ListFooterComponent={TableEnd}
@@ -133,13 +154,14 @@ export function ReportTable<Totals>({
   );
 }
 
-const styles = StyleSheet.create({
-  caption: {
+const useStyles = createStyles(colors => ({
+  stickyHeader: { backgroundColor: colors.background },
+  titleRow: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    minHeight: 44,
+    minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
   },
   title: { flex: 1 },
-});
+}));

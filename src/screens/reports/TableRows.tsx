@@ -62,10 +62,7 @@ export function HeaderRow<Totals>({
   }
 
   return (
-    // The opaque layer hides the rows that scroll under the rounded corners.
-    <View style={styles.headerBackdrop}>
-      <View style={styles.header}>{[null, ...columns].map(renderCell)}</View>
-    </View>
+    <View style={styles.header}>{[null, ...columns].map(renderCell)}</View>
   );
 }
 
@@ -134,7 +131,6 @@ export function TableEnd() {
 }
 
 const useStyles = createStyles(colors => ({
-  headerBackdrop: { backgroundColor: colors.background },
   header: {
     flexDirection: 'row',
     paddingHorizontal: 2 * ROW_INSET,

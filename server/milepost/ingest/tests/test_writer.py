@@ -1,6 +1,7 @@
 """Runs the real writer thread, so these tests commit their rows."""
 
 import queue
+import time
 from concurrent.futures import Future
 from datetime import timedelta
 from unittest.mock import Mock
@@ -96,6 +97,12 @@ def test_commit_timeout_is_a_503(writer, post_fix, monkeypatch):
     monkeypatch.setattr("milepost.ingest.writer.COMMIT_TIMEOUT_SECONDS", 0)
 
     assert post_fix().status_code == 503
+
+
+def test_request_behind_an_overdue_commit_is_refused_without_queueing(writer, post_fix):
+    writer.commit_deadline = time.monotonic() - 1
+
+    assert (post_fix().status_code, writer.queue.qsize()) == (503, 0)
 
 
 def test_redis_failure_after_the_commit_fails_no_request(writer, post_fix, monkeypatch):
