@@ -109,3 +109,28 @@ test('a plan added and marked done offline syncs in order', async ({
   });
   expect(results.map(plan => plan.lastDoneKm)).toEqual([120]);
 });
+
+test('an edit whose vehicle was deleted can be discarded', async ({
+  page,
+  context,
+  owner,
+  vehicle,
+}) => {
+  await signIn(page, owner, `vehicles/${vehicle.id}/fuel`);
+  await page.getByText('No fill-ups yet').waitFor();
+  await goOffline(page);
+  await addFillUp(page, '40', '10000');
+  await page.getByText('Waiting to sync').waitFor();
+  await owner.api.delete('/vehicles/{vehicleId}', {
+    path: { vehicleId: vehicle.id },
+  });
+  await context.setOffline(false);
+  await page.goto('unsynced-edits');
+  await expect(page.getByText('Not saved')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await page.getByRole('button', { name: 'Discard edit' }).click();
+
+  await expect(page.getByText('Everything is synced')).toBeVisible();
+});
