@@ -65,7 +65,7 @@ captureScreen('geofence-search', {
     await page.getByRole('button', { name: 'Search an address' }).click();
     await page.getByRole('searchbox').fill('1840 north');
   },
-  filled: page => page.getByText('1840 N Damen Ave'),
+  filled: page => page.getByText(/^1840 N /),
   request: '/places',
   states: { empty: page => page.getByText('No matches'), error: true },
 });
