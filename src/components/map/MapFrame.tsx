@@ -3,13 +3,18 @@ import { View } from 'react-native';
 import { createStyles, radius } from '../../theme';
 
 /** The box for a `MapView` inside a scrolling screen. */
-export function MapFrame({ children }: { children: ReactNode }) {
-  return <View style={useStyles().frame}>{children}</View>;
+export function MapFrame({
+  height = 170,
+  children,
+}: {
+  height?: number;
+  children: ReactNode;
+}) {
+  return <View style={[useStyles().frame, { height }]}>{children}</View>;
 }
 
 const useStyles = createStyles(colors => ({
   frame: {
-    height: 170,
     overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,

@@ -12,8 +12,6 @@ import {
   startMapGesture,
 } from '../../../dev/testing/FakeMapSurface';
 
-jest.useFakeTimers();
-
 const getTimeAgo = (minutes: number) =>
   new Date(Date.now() - minutes * 60_000).toISOString();
 const getCameraLon = () => getMapTransition()?.center.lon;

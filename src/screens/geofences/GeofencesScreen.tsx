@@ -22,7 +22,7 @@ import { GeofenceRow } from './GeofenceRow';
 import { getOutline, getShape } from './shape';
 
 const MIN_SEARCHABLE_COUNT = 8;
-const SKELETON_HEIGHTS = [170, 76, 76, 76];
+const SKELETON_HEIGHTS = [260, 76, 76, 76];
 
 function OverviewMap({ geofences }: { geofences: Geofence[] }) {
   const coordinates = useMemo(
@@ -30,7 +30,7 @@ function OverviewMap({ geofences }: { geofences: Geofence[] }) {
     [geofences],
   );
   return (
-    <MapFrame>
+    <MapFrame height={260}>
       {/* The key fits the camera again when a geofence is added or deleted. */}
       <MapView
         key={geofences.length}

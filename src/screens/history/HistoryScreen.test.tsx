@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildFleet,
   buildMovingVehicle,
@@ -19,8 +19,6 @@ import {
   toTimestamp,
 } from '../../../dev/testing/historyFixtures';
 import type { History } from '../../api/history';
-
-jest.useFakeTimers();
 
 const VEHICLE = buildMovingVehicle();
 const HISTORY_URL = `/vehicles/${VEHICLE.id}/history`;
@@ -165,6 +163,23 @@ test('selecting a stop moves the map to it', async () => {
     center: { lon: expect.closeTo(-87.7, 6) },
     zoom: 15,
   });
+});
+
+test('a selected trip is drawn in full detail', async () => {
+  const trip = buildTrip();
+  const server = await openHistory({ trips: [trip] });
+  await screen.findByText('Depot → Bucktown');
+  const corner = { ts: toTimestamp(15), lat: 41.85, lon: -87.7, speedKmh: 40 };
+  const route = trip.route.toSpliced(1, 0, corner);
+  server.handle('get', '/vehicles/{vehicleId}/history', () =>
+    buildHistory({ trips: [{ ...trip, route }] }),
+  );
+
+  await pressControl(/Depot → Bucktown/);
+
+  await waitFor(() =>
+    expect(getMapFeatures()[0]?.geometry.coordinates).toHaveLength(3),
+  );
 });
 
 test('a route across the antimeridian does not cross the world', async () => {

@@ -6,7 +6,7 @@ import {
   useState,
   type RefObject,
 } from 'react';
-import type { History } from '../../api/history';
+import { useDetailedTrip, type History } from '../../api/history';
 import type { MapViewHandle } from '../../components/map';
 import { createPlaybackStore } from './playbackStore';
 import { buildTrack } from './playbackTrack';
@@ -27,10 +27,18 @@ export function useRouteSelection(
 ) {
   const [playback] = useState(createPlaybackStore);
   const [selectedId, setSelectedId] = useState<string>();
-  const entries = useMemo(
-    () => (history ? buildTimeline(history) : []),
-    [history],
+  const detailedTrip = useDetailedTrip(
+    history?.trips.find(({ id }) => id === selectedId),
   );
+  const entries = useMemo(() => {
+    if (!history) {
+      return [];
+    }
+    const trips = history.trips.map(trip =>
+      trip.id === detailedTrip?.id ? detailedTrip : trip,
+    );
+    return buildTimeline({ ...history, trips });
+  }, [history, detailedTrip]);
   const selectedEntry = entries.find(({ id }) => id === selectedId);
   const trips = useMemo(
     () =>

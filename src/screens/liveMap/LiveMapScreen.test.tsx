@@ -18,8 +18,6 @@ import {
 import type { Vehicle } from '../../api/types';
 import * as rowModule from '../../components/Row';
 
-jest.useFakeTimers();
-
 const VAN = buildMovingVehicle({ name: 'Van 1' });
 const TRUCK = buildMovingVehicle({
   name: 'Truck 3',
