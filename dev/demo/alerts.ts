@@ -2,11 +2,9 @@ import { logInOrSignUp } from '../client/accounts';
 import type { SeedModule } from './context';
 import { DEMO_MEMBER } from './logins';
 
-/** Every second one of this many newest alerts stays unacknowledged. */
-const MIXED_ALERT_COUNT = 8;
 const PAGE_SIZE = 200;
 
-/** Works through the alerts that the history raised, as a team would have. */
+/** Acknowledges the history's alerts as the owner or the member, except the newest of each type. */
 export const seedAlerts: SeedModule = async ({ stack, api, fleet }) => {
   const listAlerts = async (isAcknowledged: boolean) => {
     const query = { fleetId: fleet.id, isAcknowledged, pageSize: PAGE_SIZE };
@@ -16,24 +14,18 @@ export const seedAlerts: SeedModule = async ({ stack, api, fleet }) => {
     return;
   }
   const member = await logInOrSignUp(stack.apiUrl, DEMO_MEMBER);
-  const openIds = new Set(
-    (await listAlerts(false))
-      .slice(0, MIXED_ALERT_COUNT)
-      .filter((_, index) => index % 2 === 0)
-      .map(({ id }) => id),
-  );
-  for (;;) {
-    const alerts = (await listAlerts(false)).filter(
-      ({ id }) => !openIds.has(id),
-    );
-    if (alerts.length === 0) {
-      return;
+  const newestIdByType = new Map<string, string>();
+  let alerts;
+  do {
+    alerts = await listAlerts(false);
+    for (const [index, { id, type }] of alerts.entries()) {
+      newestIdByType.set(type, newestIdByType.get(type) ?? id);
+      if (newestIdByType.get(type) !== id) {
+        await (index % 3 === 0 ? member.api : api).post(
+          '/alerts/{alertId}/acknowledge',
+          { path: { alertId: id } },
+        );
+      }
     }
-    for (const [index, { id }] of alerts.entries()) {
-      await (index % 3 === 0 ? member.api : api).post(
-        '/alerts/{alertId}/acknowledge',
-        { path: { alertId: id } },
-      );
-    }
-  }
+  } while (alerts.length === PAGE_SIZE);
 };
