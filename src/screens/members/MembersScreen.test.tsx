@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   buildFleet,
   buildUser,
@@ -121,7 +121,9 @@ test('a confirmed removal takes the member off the list', async () => {
   await pressControl('Remove');
 
   await screen.findByText('Marcus was removed');
-  expect(screen.queryByText('marcus@example.com')).toBeNull();
+  await waitFor(() =>
+    expect(screen.queryByText('marcus@example.com')).toBeNull(),
+  );
 });
 
 test('a cancelled removal sends no request', async () => {
@@ -172,7 +174,7 @@ test('a revoked invite leaves the list', async () => {
   await pressControl('Revoke');
 
   await screen.findByText('Invite revoked');
-  expect(screen.queryByText('Pending invites')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Pending invites')).toBeNull());
 });
 
 test('inviting is disabled while offline', async () => {
