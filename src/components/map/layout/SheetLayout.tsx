@@ -69,7 +69,7 @@ export function SheetLayout({
     snapIndex === SNAP_INDEXES.resting ? expandSheet : restSheet;
 
   const buttonAreaStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: top + sheetOffset.get() - windowHeight }],
+    transform: [{ translateY: top + sheetOffset.get() }],
   }));
   const sideInsets = { marginLeft: insets.left, marginRight: insets.right };
 
@@ -79,11 +79,7 @@ export function SheetLayout({
       <StatusBarScrim height={insets.top} />
       {!isExpanded && (
         <Animated.View
-          style={[
-            styles.buttonArea,
-            { height: windowHeight, right: insets.right },
-            buttonAreaStyle,
-          ]}
+          style={[styles.buttonArea, { right: insets.right }, buttonAreaStyle]}
         >
           {mapButtons}
         </Animated.View>
@@ -135,12 +131,11 @@ const useStyles = createStyles(colors => ({
     padding: spacing.md,
     pointerEvents: 'box-none',
   },
+  // No larger than its buttons: in a browser, an animated view ignores 'box-none'.
   buttonArea: {
     position: 'absolute',
-    top: 0,
-    justifyContent: 'flex-end',
+    bottom: '100%',
     gap: spacing.sm,
-    padding: spacing.md,
-    pointerEvents: 'box-none',
+    margin: spacing.md,
   },
 }));
