@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import {
   createDeviceId,
+  createFleet,
   expect,
   expectAccessible,
   signIn,
@@ -24,8 +25,8 @@ test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 test('adding a vehicle leads to its confirmed first fix', async ({
   page,
   owner,
-  fleet: _fleet,
 }) => {
+  await createFleet(owner);
   const deviceId = createDeviceId();
   await signIn(page, owner, 'vehicles/new');
   await page.getByRole('textbox', { name: 'Name' }).fill('Van 20');

@@ -1,5 +1,6 @@
 import {
   createDeviceId,
+  createVehicle,
   expect,
   expectAccessible,
   signIn,
@@ -11,7 +12,8 @@ import {
   VEHICLE_FILE_HEADER,
 } from './support/csvFiles';
 
-test.beforeEach(async ({ page, owner, vehicle: _vehicle }) => {
+test.beforeEach(async ({ page, owner, fleet }) => {
+  await createVehicle(owner, fleet);
   await signIn(page, owner, 'vehicles');
   await page.getByRole('button', { name: 'Import' }).click();
 });
