@@ -10,6 +10,10 @@ const MAP_RENDER_MS = 1500;
 export async function saveScreenshot(page: Page, filePath: string) {
   const hasMap = await page.locator('canvas').first().isVisible();
   await page.waitForTimeout(hasMap ? MAP_RENDER_MS : TRANSITION_MS);
+  // The live demo raises alerts, whose toast covers the screen and fails axe while it fades.
+  await expect(
+    page.getByTestId('toastAnimatedContainer').getByRole('status'),
+  ).toBeHidden();
   expect.soft(await findAccessibilityViolations(page), filePath).toEqual([]);
   await page.screenshot({ path: filePath });
 }
