@@ -10,4 +10,8 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Jest runs CommonJS, and cannot call import().
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../src/App';
+import { preloadScreens } from '../../src/navigation/lazyScreen';
 import { createServer, createTokens, type TestServer } from './createServer';
 import { createTestPlatform, type TestPlatform } from './createTestPlatform';
 
@@ -27,6 +28,7 @@ export async function renderApp({
       createTokens(server.data.user).refresh,
     );
   }
+  await preloadScreens();
   Linking.getInitialURL = async () => `milepost://app/${path}`;
   render(<App platform={platform} />);
   await screen.findAllByRole(/./);

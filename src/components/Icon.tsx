@@ -1,11 +1,16 @@
-import {
-  FontAwesome6,
-  type FontAwesome6SolidIconName,
-} from '@react-native-vector-icons/fontawesome6/static';
-import { StyleSheet, View } from 'react-native';
+import { createIconSet } from '@react-native-vector-icons/common';
+import solidGlyphs from '@react-native-vector-icons/fontawesome6/glyphmaps/FontAwesome6_solid.json';
+import { Platform, StyleSheet, View } from 'react-native';
 import { type ColorName, getTint, radius, useTheme } from '../theme';
 
-export type IconName = FontAwesome6SolidIconName;
+export type IconName = keyof typeof solidGlyphs;
+
+// The package's own component also bundles the glyph maps of the styles that are not used.
+const SolidIcon = createIconSet(solidGlyphs, {
+  postScriptName: 'FontAwesome6Free-Solid',
+  fontFileName: 'FontAwesome6_Solid.ttf',
+  fontStyle: Platform.select({ ios: { fontWeight: '900' } }),
+});
 
 interface IconProps {
   name: IconName;
@@ -17,13 +22,7 @@ interface IconProps {
 export function Icon({ name, size = 16, color = 'text' }: IconProps) {
   const { colors } = useTheme();
   return (
-    <FontAwesome6
-      aria-hidden
-      iconStyle="solid"
-      name={name}
-      size={size}
-      color={colors[color]}
-    />
+    <SolidIcon aria-hidden name={name} size={size} color={colors[color]} />
   );
 }
 

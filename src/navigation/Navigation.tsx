@@ -10,6 +10,7 @@ import { type Account, AccountContext } from '../store/account';
 import { useSession } from '../store/session';
 import { useTheme } from '../theme';
 import { AccountLoadingScreen } from './AccountLoadingScreen';
+import { preloadScreens } from './lazyScreen';
 import { linking } from './linking';
 import { navigationRef, useOpenPendingDestination } from './openInFleet';
 import { RootNavigator } from './RootNavigator';
@@ -56,7 +57,10 @@ export function Navigation() {
           formatter: options =>
             [options?.title, t('appName')].filter(Boolean).join(' · '),
         }}
-        onReady={() => setIsReady(true)}
+        onReady={() => {
+          setIsReady(true);
+          preloadScreens();
+        }}
       >
         <RootNavigator />
       </NavigationContainer>

@@ -1,17 +1,34 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  type BottomTabScreenProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { LiveMapScreen } from '../screens/liveMap/LiveMapScreen';
-import { MoreScreen } from '../screens/more/MoreScreen';
-import { ReportsScreen } from '../screens/reports/ReportsScreen';
-import { VehiclesScreen } from '../screens/vehicles/VehiclesScreen';
 import { useIsWide } from '../theme';
+import { lazyScreen } from './lazyScreen';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParams>();
+
+const AlertsScreen = lazyScreen<
+  'AlertsScreen',
+  BottomTabScreenProps<TabParams, 'Alerts'>
+>(() => import('../screens/alerts/AlertsScreen'), 'AlertsScreen');
+const MoreScreen = lazyScreen(
+  () => import('../screens/more/MoreScreen'),
+  'MoreScreen',
+);
+const ReportsScreen = lazyScreen(
+  () => import('../screens/reports/ReportsScreen'),
+  'ReportsScreen',
+);
+const VehiclesScreen = lazyScreen(
+  () => import('../screens/vehicles/VehiclesScreen'),
+  'VehiclesScreen',
+);
 
 /** In a browser, an inactive tab would otherwise stay in the keyboard's tab order. */
 function TabScene({ children }: { children: ReactNode }) {

@@ -3,14 +3,20 @@ import { useSyncExternalStore } from 'react';
 const TICK_INTERVAL_MS = 1_000;
 
 const listeners = new Set<() => void>();
+let nowMs = Date.now();
 let timer: ReturnType<typeof setInterval> | undefined;
+
+function advanceClock(): void {
+  nowMs = Date.now();
+  listeners.forEach(notify => notify());
+}
 
 function subscribe(listener: () => void): () => void {
   listeners.add(listener);
-  timer ??= setInterval(
-    () => listeners.forEach(notify => notify()),
-    TICK_INTERVAL_MS,
-  );
+  if (!timer) {
+    timer = setInterval(advanceClock, TICK_INTERVAL_MS);
+    advanceClock();
+  }
   return () => {
     listeners.delete(listener);
     if (listeners.size === 0) {
@@ -24,7 +30,5 @@ function subscribe(listener: () => void): () => void {
 export function useClock<Value extends string | number | boolean | null>(
   deriveValue: (nowMs: number) => Value,
 ): Value {
-  return useSyncExternalStore(subscribe, () =>
-    deriveValue(Math.floor(Date.now() / TICK_INTERVAL_MS) * TICK_INTERVAL_MS),
-  );
+  return useSyncExternalStore(subscribe, () => deriveValue(nowMs));
 }

@@ -1,8 +1,5 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { AccountScreen } from './AccountScreen';
-import { ChangePasswordScreen } from './ChangePasswordScreen';
-import { DeleteAccountScreen } from './DeleteAccountScreen';
-import { VerifyEmailScreen } from './VerifyEmailScreen';
 
 export type AccountRoutes = {
   Account: undefined;
@@ -12,20 +9,33 @@ export type AccountRoutes = {
 };
 
 export const accountRoutes: RouteDefinitions<AccountRoutes> = {
-  Account: { path: 'account', access: 'signedIn', component: AccountScreen },
+  Account: {
+    path: 'account',
+    access: 'signedIn',
+    component: lazyScreen(() => import('./AccountScreen'), 'AccountScreen'),
+  },
   VerifyEmail: {
     path: 'verify-email',
     access: 'signedIn',
-    component: VerifyEmailScreen,
+    component: lazyScreen(
+      () => import('./VerifyEmailScreen'),
+      'VerifyEmailScreen',
+    ),
   },
   ChangePassword: {
     path: 'account/password',
     access: 'signedIn',
-    component: ChangePasswordScreen,
+    component: lazyScreen(
+      () => import('./ChangePasswordScreen'),
+      'ChangePasswordScreen',
+    ),
   },
   DeleteAccount: {
     path: 'account/delete',
     access: 'signedIn',
-    component: DeleteAccountScreen,
+    component: lazyScreen(
+      () => import('./DeleteAccountScreen'),
+      'DeleteAccountScreen',
+    ),
   },
 };

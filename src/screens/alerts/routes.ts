@@ -1,6 +1,6 @@
 import type { AlertFilter } from '../../api/alerts';
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { AlertScreen } from './AlertScreen';
 
 export type AlertsTabParams = AlertFilter & { status?: 'unacknowledged' };
 
@@ -9,5 +9,9 @@ export type AlertsRoutes = {
 };
 
 export const alertsRoutes: RouteDefinitions<AlertsRoutes> = {
-  Alert: { path: 'alerts/:alertId', access: 'fleet', component: AlertScreen },
+  Alert: {
+    path: 'alerts/:alertId',
+    access: 'fleet',
+    component: lazyScreen(() => import('./AlertScreen'), 'AlertScreen'),
+  },
 };

@@ -1,8 +1,5 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { ForgotPasswordScreen } from './ForgotPasswordScreen';
-import { ResetPasswordScreen } from './ResetPasswordScreen';
-import { SignInScreen } from './SignInScreen';
-import { SignUpScreen } from './SignUpScreen';
 
 type PrefilledEmail = { email?: string } | undefined;
 
@@ -14,16 +11,30 @@ export type AuthRoutes = {
 };
 
 export const authRoutes: RouteDefinitions<AuthRoutes> = {
-  SignIn: { path: 'sign-in', access: 'signedOut', component: SignInScreen },
-  SignUp: { path: 'sign-up', access: 'signedOut', component: SignUpScreen },
+  SignIn: {
+    path: 'sign-in',
+    access: 'signedOut',
+    component: lazyScreen(() => import('./SignInScreen'), 'SignInScreen'),
+  },
+  SignUp: {
+    path: 'sign-up',
+    access: 'signedOut',
+    component: lazyScreen(() => import('./SignUpScreen'), 'SignUpScreen'),
+  },
   ForgotPassword: {
     path: 'forgot-password',
     access: 'signedOut',
-    component: ForgotPasswordScreen,
+    component: lazyScreen(
+      () => import('./ForgotPasswordScreen'),
+      'ForgotPasswordScreen',
+    ),
   },
   ResetPassword: {
     path: 'reset-password',
     access: 'signedOut',
-    component: ResetPasswordScreen,
+    component: lazyScreen(
+      () => import('./ResetPasswordScreen'),
+      'ResetPasswordScreen',
+    ),
   },
 };

@@ -1,7 +1,5 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { AcceptInviteScreen } from './AcceptInviteScreen';
-import { CreateFleetScreen } from './CreateFleetScreen';
-import { FleetSettingsScreen } from './FleetSettingsScreen';
 
 export type FleetsRoutes = {
   CreateFleet: undefined;
@@ -14,17 +12,26 @@ export const fleetsRoutes: RouteDefinitions<FleetsRoutes> = {
   CreateFleet: {
     path: 'fleets/new',
     access: 'signedIn',
-    component: CreateFleetScreen,
+    component: lazyScreen(
+      () => import('./CreateFleetScreen'),
+      'CreateFleetScreen',
+    ),
   },
   FleetSettings: {
     path: 'settings/fleet',
     access: 'owner',
-    component: FleetSettingsScreen,
+    component: lazyScreen(
+      () => import('./FleetSettingsScreen'),
+      'FleetSettingsScreen',
+    ),
   },
   // It stays open, with its token, while the recipient signs in or signs up.
   AcceptInvite: {
     path: 'invites',
     access: 'anyone',
-    component: AcceptInviteScreen,
+    component: lazyScreen(
+      () => import('./AcceptInviteScreen'),
+      'AcceptInviteScreen',
+    ),
   },
 };

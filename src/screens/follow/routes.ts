@@ -1,5 +1,5 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { FollowScreen } from './FollowScreen';
 
 export type FollowRoutes = {
   Follow: { vehicleId: string };
@@ -9,6 +9,6 @@ export const followRoutes: RouteDefinitions<FollowRoutes> = {
   Follow: {
     path: 'vehicles/:vehicleId/follow',
     access: 'fleet',
-    component: FollowScreen,
+    component: lazyScreen(() => import('./FollowScreen'), 'FollowScreen'),
   },
 };

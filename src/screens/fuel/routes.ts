@@ -1,6 +1,5 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { FuelEntryScreen } from './FuelEntryScreen';
-import { FuelLogScreen } from './FuelLogScreen';
 
 export type FuelRoutes = {
   FuelLog: { vehicleId: string };
@@ -11,11 +10,11 @@ export const fuelRoutes: RouteDefinitions<FuelRoutes> = {
   FuelLog: {
     path: 'vehicles/:vehicleId/fuel',
     access: 'fleet',
-    component: FuelLogScreen,
+    component: lazyScreen(() => import('./FuelLogScreen'), 'FuelLogScreen'),
   },
   FuelEntry: {
     path: 'vehicles/:vehicleId/fuel/entry',
     access: 'fleet',
-    component: FuelEntryScreen,
+    component: lazyScreen(() => import('./FuelEntryScreen'), 'FuelEntryScreen'),
   },
 };

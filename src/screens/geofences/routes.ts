@@ -1,6 +1,5 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { AddGeofenceScreen, GeofenceScreen } from './GeofenceScreen';
-import { GeofencesScreen } from './GeofencesScreen';
 
 export type GeofencesRoutes = {
   Geofences: undefined;
@@ -9,15 +8,22 @@ export type GeofencesRoutes = {
 };
 
 export const geofencesRoutes: RouteDefinitions<GeofencesRoutes> = {
-  Geofences: { path: 'geofences', access: 'fleet', component: GeofencesScreen },
+  Geofences: {
+    path: 'geofences',
+    access: 'fleet',
+    component: lazyScreen(() => import('./GeofencesScreen'), 'GeofencesScreen'),
+  },
   AddGeofence: {
     path: 'geofences/new',
     access: 'owner',
-    component: AddGeofenceScreen,
+    component: lazyScreen(
+      () => import('./GeofenceScreen'),
+      'AddGeofenceScreen',
+    ),
   },
   Geofence: {
     path: 'geofences/:geofenceId',
     access: 'fleet',
-    component: GeofenceScreen,
+    component: lazyScreen(() => import('./GeofenceScreen'), 'GeofenceScreen'),
   },
 };

@@ -1,5 +1,5 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { HistoryScreen } from './HistoryScreen';
 
 export type HistoryRoutes = {
   /** `from` and `to` are inclusive local dates. The default is today. */
@@ -10,6 +10,6 @@ export const historyRoutes: RouteDefinitions<HistoryRoutes> = {
   History: {
     path: 'vehicles/:vehicleId/history',
     access: 'fleet',
-    component: HistoryScreen,
+    component: lazyScreen(() => import('./HistoryScreen'), 'HistoryScreen'),
   },
 };

@@ -1,6 +1,5 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { MaintenanceScreen } from './MaintenanceScreen';
-import { PlanScreen } from './PlanScreen';
 
 export type MaintenanceRoutes = {
   Maintenance: { vehicleId: string };
@@ -11,11 +10,14 @@ export const maintenanceRoutes: RouteDefinitions<MaintenanceRoutes> = {
   Maintenance: {
     path: 'vehicles/:vehicleId/maintenance',
     access: 'fleet',
-    component: MaintenanceScreen,
+    component: lazyScreen(
+      () => import('./MaintenanceScreen'),
+      'MaintenanceScreen',
+    ),
   },
   MaintenancePlan: {
     path: 'vehicles/:vehicleId/maintenance/plan',
     access: 'owner',
-    component: PlanScreen,
+    component: lazyScreen(() => import('./PlanScreen'), 'PlanScreen'),
   },
 };

@@ -1,6 +1,5 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { InviteMemberScreen } from './InviteMemberScreen';
-import { MembersScreen } from './MembersScreen';
 
 export type MembersRoutes = {
   Members: undefined;
@@ -8,10 +7,17 @@ export type MembersRoutes = {
 };
 
 export const membersRoutes: RouteDefinitions<MembersRoutes> = {
-  Members: { path: 'members', access: 'fleet', component: MembersScreen },
+  Members: {
+    path: 'members',
+    access: 'fleet',
+    component: lazyScreen(() => import('./MembersScreen'), 'MembersScreen'),
+  },
   InviteMember: {
     path: 'members/invite',
     access: 'owner',
-    component: InviteMemberScreen,
+    component: lazyScreen(
+      () => import('./InviteMemberScreen'),
+      'InviteMemberScreen',
+    ),
   },
 };

@@ -1,5 +1,5 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
 export type NotificationsRoutes = {
   NotificationSettings: undefined;
@@ -9,6 +9,9 @@ export const notificationsRoutes: RouteDefinitions<NotificationsRoutes> = {
   NotificationSettings: {
     path: 'settings/notifications',
     access: 'fleet',
-    component: NotificationSettingsScreen,
+    component: lazyScreen(
+      () => import('./NotificationSettingsScreen'),
+      'NotificationSettingsScreen',
+    ),
   },
 };

@@ -1,5 +1,5 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { UnsyncedEditsScreen } from './UnsyncedEditsScreen';
 
 export type OfflineRoutes = {
   UnsyncedEdits: undefined;
@@ -9,6 +9,9 @@ export const offlineRoutes: RouteDefinitions<OfflineRoutes> = {
   UnsyncedEdits: {
     path: 'unsynced-edits',
     access: 'fleet',
-    component: UnsyncedEditsScreen,
+    component: lazyScreen(
+      () => import('./UnsyncedEditsScreen'),
+      'UnsyncedEditsScreen',
+    ),
   },
 };

@@ -1,10 +1,14 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { SettingsScreen } from './SettingsScreen';
 
 export type SettingsRoutes = {
   Settings: undefined;
 };
 
 export const settingsRoutes: RouteDefinitions<SettingsRoutes> = {
-  Settings: { path: 'settings', access: 'fleet', component: SettingsScreen },
+  Settings: {
+    path: 'settings',
+    access: 'fleet',
+    component: lazyScreen(() => import('./SettingsScreen'), 'SettingsScreen'),
+  },
 };

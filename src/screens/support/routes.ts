@@ -1,6 +1,5 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { NewTicketScreen } from './NewTicketScreen';
-import { SupportScreen } from './SupportScreen';
 
 export type SupportRoutes = {
   Support: undefined;
@@ -8,10 +7,14 @@ export type SupportRoutes = {
 };
 
 export const supportRoutes: RouteDefinitions<SupportRoutes> = {
-  Support: { path: 'support', access: 'signedIn', component: SupportScreen },
+  Support: {
+    path: 'support',
+    access: 'signedIn',
+    component: lazyScreen(() => import('./SupportScreen'), 'SupportScreen'),
+  },
   NewTicket: {
     path: 'support/new',
     access: 'signedIn',
-    component: NewTicketScreen,
+    component: lazyScreen(() => import('./NewTicketScreen'), 'NewTicketScreen'),
   },
 };

@@ -1,5 +1,5 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { ConnectTrackerScreen } from './ConnectTrackerScreen';
 
 export type TrackersRoutes = {
   ConnectTracker: { vehicleId: string };
@@ -9,6 +9,9 @@ export const trackersRoutes: RouteDefinitions<TrackersRoutes> = {
   ConnectTracker: {
     path: 'vehicles/:vehicleId/tracker',
     access: 'owner',
-    component: ConnectTrackerScreen,
+    component: lazyScreen(
+      () => import('./ConnectTrackerScreen'),
+      'ConnectTrackerScreen',
+    ),
   },
 };

@@ -1,5 +1,5 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { VehicleImportScreen } from './VehicleImportScreen';
 
 export type VehicleImportRoutes = {
   VehicleImport: undefined;
@@ -9,6 +9,9 @@ export const vehicleImportRoutes: RouteDefinitions<VehicleImportRoutes> = {
   VehicleImport: {
     path: 'vehicles/import',
     access: 'owner',
-    component: VehicleImportScreen,
+    component: lazyScreen(
+      () => import('./VehicleImportScreen'),
+      'VehicleImportScreen',
+    ),
   },
 };

@@ -1,6 +1,5 @@
+import { lazyScreen } from '../../navigation/lazyScreen';
 import type { RouteDefinitions } from '../../navigation/routeDefinitions';
-import { VehicleDetailScreen } from './VehicleDetailScreen';
-import { AddVehicleScreen, EditVehicleScreen } from './VehicleFormScreen';
 
 export type VehiclesRoutes = {
   AddVehicle: undefined;
@@ -12,16 +11,25 @@ export const vehiclesRoutes: RouteDefinitions<VehiclesRoutes> = {
   AddVehicle: {
     path: 'vehicles/new',
     access: 'owner',
-    component: AddVehicleScreen,
+    component: lazyScreen(
+      () => import('./VehicleFormScreen'),
+      'AddVehicleScreen',
+    ),
   },
   EditVehicle: {
     path: 'vehicles/:vehicleId/edit',
     access: 'owner',
-    component: EditVehicleScreen,
+    component: lazyScreen(
+      () => import('./VehicleFormScreen'),
+      'EditVehicleScreen',
+    ),
   },
   Vehicle: {
     path: 'vehicles/:vehicleId',
     access: 'fleet',
-    component: VehicleDetailScreen,
+    component: lazyScreen(
+      () => import('./VehicleDetailScreen'),
+      'VehicleDetailScreen',
+    ),
   },
 };
