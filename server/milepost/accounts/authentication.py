@@ -8,8 +8,13 @@ from rest_framework_simplejwt.authentication import JWTAuthentication
 from rest_framework_simplejwt.exceptions import InvalidToken
 from rest_framework_simplejwt.tokens import Token
 
-from milepost.accounts.models import User
-from milepost.accounts.sign_ins import SIGN_IN_CLAIM, SignInExpired
+from milepost.accounts.models import SignIn, User
+from milepost.accounts.sign_ins import (
+    GENERATION_CLAIM,
+    SIGN_IN_CLAIM,
+    SignInExpired,
+    start_grace_period,
+)
 from milepost.common.row_security import set_current_user
 
 
@@ -26,10 +31,15 @@ class SignInAuthentication(JWTAuthentication):
         # The /auth/ routes have no request transaction for the row-level user to live in.
         with transaction.atomic(savepoint=False):
             set_current_user(validated_token["user_id"])
-            user = User.objects.filter(sign_ins=validated_token[SIGN_IN_CLAIM]).first()
-        if user is None:
+            sign_ins = SignIn.objects.select_related("user")
+            sign_in = sign_ins.filter(id=validated_token[SIGN_IN_CLAIM]).first()
+        if sign_in is None:
             raise SignInExpired
-        return user
+        is_newest_token = validated_token[GENERATION_CLAIM] == sign_in.generation
+        if is_newest_token and sign_in.previous_token_expires_at is None:
+            # After the commit, so that the device's concurrent requests wait for no row lock.
+            transaction.on_commit(lambda: start_grace_period(sign_in), robust=True)
+        return sign_in.user
 
 
 class SignInScheme(SimpleJWTScheme):

@@ -1,6 +1,7 @@
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.contrib.auth.models import PermissionsMixin
 from django.db import models
+from django.utils import timezone
 
 from milepost.common.fields import EncryptedTextField
 from milepost.common.models import BaseModel
@@ -47,6 +48,8 @@ class SignIn(BaseModel):
     # Counts refresh token rotations. A refresh token carries the generation that issued it.
     generation = models.PositiveIntegerField(default=0)
     rotated_at = models.DateTimeField(auto_now=True)
+    # Null from a rotation until a request proves that the device received the new tokens.
+    previous_token_expires_at = models.DateTimeField(null=True, default=timezone.now)
 
 
 class CodePurpose(models.TextChoices):

@@ -14,7 +14,8 @@ from milepost.realtime.events import publish_access_change
 
 SIGN_IN_CLAIM = "sid"
 GENERATION_CLAIM = "generation"
-# The previous refresh token stays valid this long, so that two concurrent refreshes both succeed.
+# The previous refresh token stays valid this long after the first use of the new access token, so
+# that two concurrent refreshes both succeed.
 ROTATION_GRACE_PERIOD = timedelta(minutes=1)
 
 
@@ -58,17 +59,29 @@ def decode_refresh_token(encoded_token: str) -> RefreshToken:
         raise SignInExpired from error
 
 
+def start_grace_period(sign_in: SignIn) -> None:
+    unconfirmed = SignIn.objects.filter(
+        id=sign_in.id, generation=sign_in.generation, previous_token_expires_at=None
+    )
+    # No policy lets a user update a sign-in.
+    with bypass_row_security():
+        unconfirmed.update(previous_token_expires_at=timezone.now() + ROTATION_GRACE_PERIOD)
+
+
 def rotate_tokens(encoded_token: str) -> TokenPair:
+    """A device that lost the response can repeat the request, however much later."""
     token = decode_refresh_token(encoded_token)
     with bypass_row_security():
         sign_in = SignIn.objects.select_for_update().filter(id=token[SIGN_IN_CLAIM]).first()
         if sign_in is None:
             raise SignInExpired
         token_age = sign_in.generation - token[GENERATION_CLAIM]
+        expires_at = sign_in.previous_token_expires_at
         if token_age == 0:
             sign_in.generation += 1
+            sign_in.previous_token_expires_at = None
             sign_in.save()
-        elif token_age > 1 or timezone.now() - sign_in.rotated_at > ROTATION_GRACE_PERIOD:
+        elif token_age > 1 or (expires_at is not None and expires_at <= timezone.now()):
             raise SignInExpired
         return issue_tokens(sign_in)
 

@@ -62,11 +62,31 @@ def test_two_refreshes_with_one_token_both_yield_valid_tokens(anonymous_client, 
     assert [refresh_tokens(anonymous_client, pair).status_code for pair in pairs] == [200, 200]
 
 
+def test_rotated_token_is_valid_during_the_grace_period(anonymous_client, tokens):
+    get_current_user(anonymous_client, refresh_tokens(anonymous_client, tokens).json())
+
+    assert refresh_tokens(anonymous_client, tokens).status_code == 200
+
+
 def test_rotated_token_expires_after_the_grace_period(anonymous_client, tokens):
-    refresh_tokens(anonymous_client, tokens)
+    get_current_user(anonymous_client, refresh_tokens(anonymous_client, tokens).json())
 
     with time_machine.travel(timezone.now() + timedelta(minutes=2)):
         assert refresh_tokens(anonymous_client, tokens).status_code == 401
+
+
+def test_refresh_can_be_repeated_later_if_its_response_was_lost(anonymous_client, tokens):
+    refresh_tokens(anonymous_client, tokens)
+    get_current_user(anonymous_client, tokens)
+
+    with time_machine.travel(timezone.now() + timedelta(hours=8)):
+        assert refresh_tokens(anonymous_client, tokens).status_code == 200
+
+
+def test_token_that_is_two_rotations_old_is_refused(anonymous_client, tokens):
+    refresh_tokens(anonymous_client, refresh_tokens(anonymous_client, tokens).json())
+
+    assert refresh_tokens(anonymous_client, tokens).status_code == 401
 
 
 def test_sign_out_invalidates_the_access_token(anonymous_client, tokens):
