@@ -24,8 +24,9 @@ MIN_PERMANENT_SMTP_CODE = 500
 def is_permanent_error(error: Exception) -> bool:
     if isinstance(error, SMTPRecipientsRefused):
         return all(code >= MIN_PERMANENT_SMTP_CODE for code, _ in error.recipients.values())
-    # Django raises ValueError for an address that it cannot encode.
-    return isinstance(error, ValueError)
+    # Django raises ValueError for an address that it cannot encode. An invalid TLS certificate
+    # raises an error that is a ValueError as well as an OSError.
+    return not isinstance(error, OSError)
 
 
 def attempt_delivery(mail: OutgoingMail) -> DeliveryStatus:

@@ -1,8 +1,11 @@
 from contextlib import closing
 from datetime import timedelta
+from ssl import SSLCertVerificationError
+from unittest.mock import Mock
 
 import pytest
 import time_machine
+from django.core.mail import EmailMessage
 from django.db import connection
 from django.utils import timezone
 
@@ -121,3 +124,11 @@ def test_refused_recipient_is_retried_only_if_temporary(
     send_mail(queue_mail(RECIPIENT, CONTENT))
 
     assert statuses == [expected_status]
+
+
+def test_mail_is_retried_while_the_smtp_certificate_is_invalid(statuses, monkeypatch):
+    monkeypatch.setattr(EmailMessage, "send", Mock(side_effect=SSLCertVerificationError))
+
+    send_mail(queue_mail(RECIPIENT, CONTENT))
+
+    assert statuses == ["retrying"]
