@@ -8,7 +8,7 @@ from milepost.common.errors import PayloadTooLarge
 
 # DRF converts a rejected value to text, which recurses once for each level.
 MAX_NESTING_DEPTH = 10
-# DRF validates every item of an array before its length, and reports each error.
+# A 422 reports each invalid item, so this also bounds the size of that response.
 MAX_VALUE_COUNT = 20_000
 
 

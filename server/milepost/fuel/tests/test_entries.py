@@ -3,6 +3,7 @@ from datetime import date
 import pytest
 
 from milepost.common.units import KM_PER_MILE
+from milepost.fuel.models import FuelEntry
 from milepost.fuel.tests.factories import FuelEntryFactory, create_log
 
 
@@ -31,6 +32,18 @@ def test_log_is_newest_first(member_client, vehicle):
     create_log(vehicle, {"odometer_km": 0}, {"odometer_km": 500})
 
     assert [entry["odometerKm"] for entry in list_entries(member_client, vehicle)] == [500, 0]
+
+
+def test_pages_end_after_more_than_1000_entries_of_one_day(member_client, vehicle):
+    entries = FuelEntry.objects.bulk_create(FuelEntryFactory.build_batch(1_101, vehicle=vehicle))
+    entry_ids, url = [], f"/fuel?fleetId={vehicle.fleet_id}"
+
+    while url and len(entry_ids) <= len(entries):
+        page = member_client.get(url).json()
+        entry_ids += [row["id"] for row in page["results"]]
+        url = page["next"]
+
+    assert entry_ids == [str(entry.id) for entry in reversed(entries)]
 
 
 def test_last_entry_of_a_page_has_its_consumption(member_client, vehicle):
