@@ -16,6 +16,11 @@ def list_fleets(user: User) -> QuerySet[Fleet]:
     )
 
 
+def list_memberships(user: User) -> QuerySet[Membership]:
+    """Return every membership of the user's fleets."""
+    return Membership.objects.filter(fleet__memberships__user=user).select_related("user")
+
+
 def lock_fleet(fleet_id: UUID) -> Fleet:
     """Return the fleet, and serialize changes to its members until the transaction ends."""
     # A row lock needs the update policy, which a member who joins or leaves does not pass.

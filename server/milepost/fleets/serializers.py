@@ -7,7 +7,11 @@ from milepost.accounts.serializers import EmailField
 from milepost.common.serializers import ModelSerializer, Serializer
 from milepost.fleets.models import Fleet, Invitation, Membership, Role
 
-get_time_zone_names = cache(available_timezones)
+
+@cache
+def get_time_zone_names() -> set[str]:
+    # These two name no location, and the app's Intl.DateTimeFormat throws on them.
+    return available_timezones() - {"Factory", "localtime"}
 
 
 def validate_time_zone(name: str) -> None:
@@ -29,10 +33,6 @@ class FleetFilterSerializer(Serializer):
     fleet_id = serializers.UUIDField(required=False)
 
 
-class FleetIdSerializer(Serializer):
-    fleet_id = serializers.UUIDField()
-
-
 class MemberSerializer(ModelSerializer[Membership]):
     fleet_id = serializers.UUIDField(read_only=True)
     user_id = serializers.UUIDField(read_only=True)
@@ -44,7 +44,8 @@ class MemberSerializer(ModelSerializer[Membership]):
         fields = ["id", "fleet_id", "user_id", "email", "display_name", "role", "created_at"]
 
 
-class NewInviteSerializer(FleetIdSerializer):
+class NewInviteSerializer(Serializer):
+    fleet_id = serializers.UUIDField()
     email = EmailField()
     role = serializers.ChoiceField(Role.choices, default=Role.MEMBER)
 

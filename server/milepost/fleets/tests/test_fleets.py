@@ -15,8 +15,9 @@ def test_creator_owns_the_new_fleet(member_client, member):
     assert (fleet["role"], fleet["ownerId"]) == ("owner", str(member.id))
 
 
-def test_unknown_time_zone_is_a_field_error(owner_client):
-    response = owner_client.post("/fleets", {**NEW_FLEET, "timeZone": "Mars/Olympus"})
+@pytest.mark.parametrize("time_zone", ["Mars/Olympus", "localtime", "Factory"])
+def test_unknown_time_zone_is_a_field_error(owner_client, time_zone):
+    response = owner_client.post("/fleets", {**NEW_FLEET, "timeZone": time_zone})
 
     assert list(response.json()["fieldErrors"]) == ["timeZone"]
 

@@ -126,3 +126,13 @@ def test_unverified_owner_cannot_invite(fleet):
     response = invite(client, fleet)
 
     assert (response.status_code, response.json()["code"]) == (403, "email_unverified")
+
+
+def test_unfiltered_list_holds_the_invites_of_owned_fleets_only(owner_client, member, fleet):
+    client, owned_fleet = create_client(member), MembershipFactory(user=member).fleet
+    invite(owner_client, fleet)
+    invite(client, owned_fleet)
+
+    results = client.get("/invites").json()["results"]
+
+    assert [row["fleetId"] for row in results] == [str(owned_fleet.id)]

@@ -13,6 +13,14 @@ def test_list_shows_each_member_with_their_role(member_client, fleet, member, ow
     assert roles == {owner.email: "owner", member.email: "member"}
 
 
+def test_unfiltered_list_holds_the_members_of_the_users_fleets(
+    member_client, member, owner, non_member
+):
+    results = member_client.get("/members").json()["results"]
+
+    assert {row["email"] for row in results} == {owner.email, member.email}
+
+
 def test_promoted_member_can_use_owner_routes(owner_client, member_client, member, fleet):
     owner_client.patch(build_member_path(member), {"role": "owner"})
 

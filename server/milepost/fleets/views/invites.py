@@ -16,7 +16,7 @@ from milepost.fleets.invitations import create_invitation, delete_invitations, s
 from milepost.fleets.models import Invitation
 from milepost.fleets.permissions import require_owner
 from milepost.fleets.selectors import lock_fleet
-from milepost.fleets.serializers import FleetIdSerializer, InviteSerializer, NewInviteSerializer
+from milepost.fleets.serializers import FleetFilterSerializer, InviteSerializer, NewInviteSerializer
 
 
 def lock_owned_invitation(request: Request, invitation_id: UUID) -> Invitation:
@@ -27,13 +27,16 @@ def lock_owned_invitation(request: Request, invitation_id: UUID) -> Invitation:
     return get_object_or_404(lock_fleet(fleet_id).invitations, id=invitation_id)
 
 
-@extend_schema_view(get=extend_schema(parameters=[FleetIdSerializer]))
+@extend_schema_view(get=extend_schema(parameters=[FleetFilterSerializer]))
 class InviteListView(ListAPIView[Invitation]):
     serializer_class = InviteSerializer
 
     def get_queryset(self) -> QuerySet[Invitation]:
-        query = validate_input(FleetIdSerializer, self.request.query_params)
-        return require_owner(self.request, query["fleet_id"]).fleet.invitations.all()
+        filters = validate_input(FleetFilterSerializer, self.request.query_params)
+        if "fleet_id" in filters:
+            require_owner(self.request, filters["fleet_id"])
+        # Row-level security shows only the invitations of the fleets that the user owns.
+        return Invitation.objects.filter(**filters)
 
     @extend_schema(request=NewInviteSerializer, responses={201: InviteSerializer})
     def post(self, request: Request) -> Response:

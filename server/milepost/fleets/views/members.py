@@ -14,17 +14,19 @@ from milepost.common.serializers import validate_input
 from milepost.fleets.members import change_role, remove_member
 from milepost.fleets.models import Membership
 from milepost.fleets.permissions import require_member, require_owner
-from milepost.fleets.serializers import FleetIdSerializer, MemberSerializer
+from milepost.fleets.selectors import list_memberships
+from milepost.fleets.serializers import FleetFilterSerializer, MemberSerializer
 
 
-@extend_schema_view(get=extend_schema(parameters=[FleetIdSerializer]))
+@extend_schema_view(get=extend_schema(parameters=[FleetFilterSerializer]))
 class MemberListView(ListAPIView[Membership]):
     serializer_class = MemberSerializer
 
     def get_queryset(self) -> QuerySet[Membership]:
-        query = validate_input(FleetIdSerializer, self.request.query_params)
-        fleet = require_member(self.request, query["fleet_id"]).fleet
-        return fleet.memberships.select_related("user")
+        filters = validate_input(FleetFilterSerializer, self.request.query_params)
+        if "fleet_id" in filters:
+            require_member(self.request, filters["fleet_id"])
+        return list_memberships(get_request_user(self.request)).filter(**filters)
 
 
 class MemberView(APIView):
