@@ -6,13 +6,14 @@ from django.contrib import admin
 from django.contrib.admin.forms import AdminAuthenticationForm
 from django.core.exceptions import ValidationError
 from django.db.models import QuerySet
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponseRedirect
 
 from milepost.accounts.rate_limits import (
     RateLimitExceeded,
     get_client_ip,
     limit_password_failures,
 )
+from milepost.mail.content import build_app_url
 from milepost.support.models import Ticket, TicketStatus
 from milepost.support.services import set_ticket_status
 
@@ -35,6 +36,10 @@ class SupportAdminSite(admin.AdminSite):
     index_title = "Tickets"
     site_url = None
     login_form = ThrottledLoginForm
+
+    def password_change(self, request: HttpRequest, extra_context: Any = None) -> Any:
+        """Django's form is not throttled, and would leave the user's other sign-ins valid."""
+        return HttpResponseRedirect(build_app_url("forgot-password"))
 
 
 support_admin_site = SupportAdminSite(name="support_admin")

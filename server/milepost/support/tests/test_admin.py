@@ -76,3 +76,13 @@ def test_ten_failures_throttle_the_admin_sign_in(anonymous_client, staff_user):
         sign_in(anonymous_client, staff_user, "wrong")
 
     assert "Too many attempts." in sign_in(anonymous_client, staff_user).text
+
+
+def test_admin_cannot_change_a_password(staff_client, staff_user):
+    new_password = "another-long-password"
+    body = {"old_password": PASSWORD, "new_password1": new_password, "new_password2": new_password}
+
+    staff_client.post("/admin/password_change/", body, format="multipart")
+
+    staff_user.refresh_from_db()
+    assert staff_user.check_password(PASSWORD)
