@@ -134,7 +134,10 @@ async def run_access_listener() -> None:
             await listen_for_access_changes()
         except (RedisError, DatabaseError) as error:
             logger.warning("The access listener failed with %s", type(error).__name__)
-            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+        except Exception:
+            # If this task ended, a removed member's socket would keep its rooms.
+            logger.exception("The access listener failed.")
+        await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
 
 def start_access_listener() -> None:
