@@ -1435,7 +1435,6 @@ paths:
         schema:
           type: string
           format: uuid
-        required: true
       tags:
       - invites
       security:
@@ -1923,7 +1922,6 @@ paths:
         schema:
           type: string
           format: uuid
-        required: true
       tags:
       - members
       security:

@@ -5,9 +5,13 @@ A `{name}` in a path, query or body stands for the ID of a record in the owner's
 
 from typing import NamedTuple
 
+from django.core.files.uploadedfile import SimpleUploadedFile
+
 from milepost.testing.factories import PASSWORD
 
 SUCCESS = "2xx"
+UPLOAD_OPERATION = "POST /fleets/{fleetId}/vehicle-imports"
+IMPORT_FILE = b"name,plate,deviceId,speedLimitKmh\nVan 1,IL 1,IMPORTED,80\n"
 
 
 class Access(NamedTuple):
@@ -145,3 +149,20 @@ ROUTES = {
     "GET /reports/fuel": Route(MEMBERS, REPORT),
     "GET /reports/maintenance": Route(MEMBERS, REPORT),
 }
+
+
+def send_request(client, operation, values):
+    def fill_in(fields):
+        return {
+            name: value.format_map(values) if isinstance(value, str) else value
+            for name, value in (fields or {}).items()
+        }
+
+    route = ROUTES[operation]
+    method, path = operation.format_map(values).split()
+    if operation == UPLOAD_OPERATION:
+        body = {"file": SimpleUploadedFile("vehicles.csv", IMPORT_FILE)}
+        return client.post(path, body, format="multipart")
+    if method == "GET":
+        return client.get(path, fill_in(route.query))
+    return getattr(client, method.lower())(path, fill_in(route.body))

@@ -29,18 +29,17 @@ def insert_real_ids(case, ids):
     """Random IDs would end nearly every request with a 404, before its other input is read."""
     for parameters in (case.path_parameters, case.query, case.body):
         if isinstance(parameters, dict):
-            parameters.update({name: value for name, value in ids.items() if name in parameters})
+            parameters.update({name: str(ids[name]) for name in ids.keys() & parameters.keys()})
 
 
 @schema.parametrize()
 @hypothesis.settings(max_examples=15, suppress_health_check=list(hypothesis.HealthCheck))
-def test_request_gets_a_result_or_a_clear_error(case, vehicle, owner, settings):
+def test_request_gets_a_result_or_a_clear_error(case, record_ids, fleet, owner, settings):
     settings.ALLOWED_HOSTS = ["localhost"]
     # Each example starts from the same rows, as the API role's setting rolls back with them.
     with transaction.atomic():
-        key = get_or_create_key(vehicle.fleet_id)
-        ids = {"fleetId": str(vehicle.fleet_id), "vehicleId": str(vehicle.id), "ingestKey": key}
-        insert_real_ids(case, ids)
+        key = get_or_create_key(fleet.id)
+        insert_real_ids(case, {**record_ids, "ingestKey": key})
         token = key if case.path.startswith("/ingest") else start_sign_in(owner)["access"]
         response = case.call(headers={"Authorization": f"Bearer {token}"})
         transaction.set_rollback(True)

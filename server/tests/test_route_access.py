@@ -3,63 +3,16 @@
 import pytest
 import yaml
 from django.conf import settings
-from django.core.files.uploadedfile import SimpleUploadedFile
 
 from milepost.accounts.codes import send_code
 from milepost.accounts.models import CodePurpose, OneTimeCode
 from milepost.accounts.sign_ins import start_sign_in
-from milepost.alerts.tests.factories import AlertFactory
-from milepost.fleets.invitations import create_invitation
-from milepost.fuel.tests.factories import FuelEntryFactory
-from milepost.geofences.tests.factories import GeofenceFactory
-from milepost.maintenance.tests.factories import MaintenancePlanFactory, ServiceRecordFactory
-from milepost.testing.factories import MembershipFactory
-from tests.route_table import ROUTES, SUCCESS, USERS, Access
-
-UPLOAD_OPERATION = "POST /fleets/{fleetId}/vehicle-imports"
-IMPORT_FILE = b"name,plate,deviceId,speedLimitKmh\nVan 1,IL 1,IMPORTED,80\n"
+from tests.route_table import ROUTES, SUCCESS, USERS, Access, send_request
 
 
 def list_operations():
     paths = yaml.safe_load((settings.BASE_DIR / "openapi.yaml").read_text())["paths"]
     return [f"{method.upper()} {path}" for path, methods in paths.items() for method in methods]
-
-
-def send_request(client, operation, values):
-    def fill_in(fields):
-        return {
-            name: value.format_map(values) if isinstance(value, str) else value
-            for name, value in (fields or {}).items()
-        }
-
-    route = ROUTES[operation]
-    method, path = operation.format_map(values).split()
-    if operation == UPLOAD_OPERATION:
-        body = {"file": SimpleUploadedFile("vehicles.csv", IMPORT_FILE)}
-        return client.post(path, body, format="multipart")
-    if method == "GET":
-        return client.get(path, fill_in(route.query))
-    return getattr(client, method.lower())(path, fill_in(route.body))
-
-
-@pytest.fixture
-def record_ids(fleet, vehicle, owner, owner_client, settings, tmp_path):
-    settings.MEDIA_ROOT = tmp_path
-    plan = MaintenancePlanFactory(vehicle=vehicle)
-    invitation = create_invitation(owner, fleet_id=fleet.id, email="ada@example.com", role="member")
-    upload = send_request(owner_client, UPLOAD_OPERATION, {"fleetId": fleet.id})
-    return {
-        "fleetId": fleet.id,
-        "vehicleId": vehicle.id,
-        "memberId": MembershipFactory(fleet=fleet, role="member").id,
-        "inviteId": invitation.id,
-        "importId": upload.json()["id"],
-        "geofenceId": GeofenceFactory(fleet=fleet).id,
-        "alertId": AlertFactory(vehicle=vehicle).id,
-        "entryId": FuelEntryFactory(vehicle=vehicle, odometer_km=1000).id,
-        "planId": plan.id,
-        "recordId": ServiceRecordFactory(plan=plan).id,
-    }
 
 
 @pytest.fixture
