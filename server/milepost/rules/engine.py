@@ -72,7 +72,7 @@ def apply_fix(state: RuleState, fix: Fix, settings: AlertSettings, output: RuleO
         advance_use_by_movement(state.use, segment, change, settings, events)
         driven_km += change.driven_km
     # These rules do not wait for the outlier test. One fix alone cannot cross a geofence.
-    advance_marker(state.marker, sample, is_suspect=state.outliers.suspect is not None)
+    advance_marker(state.marker, sample)
     advance_use_by_ignition(state.use, previous, sample, settings, events)
     advance_overspeed(state.overspeed, previous, sample, settings, events)
     advance_geofences(state.geofences, previous, sample, settings, events)

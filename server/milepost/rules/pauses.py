@@ -21,8 +21,13 @@ class Pause(msgspec.Struct, array_like=True):
     line_start: Sample | None = None
 
 
-def measure_line_km(pause: Pause, end: Sample) -> float:
+def measure_line_without_jumps_km(pause: Pause, end: Sample) -> float:
     return pause.line_km + compute_distance_km(pause.line_start or pause.start, end)
+
+
+def measure_line_km(pause: Pause, end: Sample) -> float:
+    """The direct line is the shorter one when a jump only corrects a false position."""
+    return min(compute_distance_km(pause.start, end), measure_line_without_jumps_km(pause, end))
 
 
 def extend_pause(pause: Pause | None, segment: Segment) -> Pause:
@@ -35,7 +40,8 @@ def extend_pause(pause: Pause | None, segment: Segment) -> Pause:
     else:
         pause.parked_seconds = 0
     if segment.leg.is_jump:
-        pause.line_km, pause.line_start = measure_line_km(pause, segment.start), segment.end
+        pause.line_km = measure_line_without_jumps_km(pause, segment.start)
+        pause.line_start = segment.end
     return pause
 
 

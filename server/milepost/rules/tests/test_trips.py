@@ -118,6 +118,18 @@ def test_jitter_in_a_pause_counts_as_the_straight_line():
     assert run_rules(track.fixes).trips[0].distance_km == pytest.approx(2)
 
 
+def test_false_position_after_a_quiet_pause_adds_no_distance():
+    track = Track().drive(100).park(280, interval=280).drive(10, 0, lon=13.32).idle(10).drive(110)
+
+    assert run_rules(track.fixes).trips[0].distance_km == pytest.approx(2)
+
+
+def test_lasting_jump_in_a_pause_adds_no_distance():
+    track = Track().drive(100).idle(20).drive(20, 0, lon=13.32).drive(110, lon=13.32)
+
+    assert run_rules(track.fixes).trips[0].distance_km == pytest.approx(2)
+
+
 def test_distance_takes_the_short_way_across_the_antimeridian():
     track = Track(lat=0).add_fix(80, lon=179.999).skip(10).add_fix(80, lon=-179.999)
 
