@@ -40,3 +40,17 @@ def find_addresses(
         or describe_by_town(point, fleet.unit)
         for (fleet, point), street_address in zip(locations, street_addresses, strict=True)
     ]
+
+
+class AddressResolver:
+    """Resolves the addresses of one response, in which most are already stored."""
+
+    def __init__(self, fleet: Fleet) -> None:
+        self._fleet = fleet
+        self._indexes = get_geofence_indexes([fleet.id])
+
+    def resolve_address(self, point: HasCoordinates, stored_address: str | None = None) -> str:
+        """A geofence that was drawn or renamed since then replaces `stored_address`."""
+        if stored_address is None:
+            return find_addresses([(self._fleet, point)], self._indexes)[0]
+        return find_geofence_name(self._indexes[self._fleet.id], point) or stored_address

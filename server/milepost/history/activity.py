@@ -7,7 +7,7 @@ from datetime import datetime
 from operator import attrgetter
 from uuid import UUID
 
-from milepost.history.models import Period, Trip
+from milepost.history.entries import Entry, TripEntry
 from milepost.history.routes import build_route, get_ts, load_points, slice_points
 from milepost.history.timeline import Timeline
 from milepost.rules.records import RoutePoint
@@ -27,7 +27,7 @@ class Activity:
 
 
 def split_period(
-    period: Period, boundaries: Sequence[datetime]
+    period: Entry, boundaries: Sequence[datetime]
 ) -> Iterator[tuple[int, datetime, datetime]]:
     """Yield the index of each window that `period` overlaps, with the overlap's start and end."""
     first = max(bisect_right(boundaries, period.start_ts) - 1, 0)
@@ -40,7 +40,7 @@ def split_period(
         )
 
 
-def crosses_boundary(trip: Trip, boundaries: Sequence[datetime]) -> bool:
+def crosses_boundary(trip: TripEntry, boundaries: Sequence[datetime]) -> bool:
     return bisect_right(boundaries, trip.start_ts) != bisect_left(boundaries, trip.end_ts)
 
 
@@ -56,13 +56,13 @@ def interpolate_route(route: list[RoutePoint], ts: datetime) -> tuple[float, flo
 
 
 def measure_part(
-    trip: Trip, route: list[RoutePoint], start: datetime, end: datetime
+    trip: TripEntry, route: list[RoutePoint], start: datetime, end: datetime
 ) -> tuple[float, float]:
     """Return the distance and the top speed of the part of `trip` from `start` to `end`."""
     start_km, start_speed = interpolate_route(route, start)
     end_km, end_speed = interpolate_route(route, end)
-    if trip.gps_distance_km:
-        share = (end_km - start_km) / trip.gps_distance_km
+    if gps_distance_km := trip.end_point.distance_km:
+        share = (end_km - start_km) / gps_distance_km
     else:
         share = (end - start) / (trip.end_ts - trip.start_ts)
     inner = slice_points(route, start, end)
@@ -70,7 +70,7 @@ def measure_part(
     return share * trip.distance_km, max(speeds)
 
 
-def is_within_trip(period: Period, trips: list[Trip]) -> bool:
+def is_within_trip(period: Entry, trips: list[TripEntry]) -> bool:
     index = bisect_right(trips, period.start_ts, key=attrgetter("start_ts")) - 1
     return index >= 0 and period.end_ts <= trips[index].end_ts
 

@@ -9,7 +9,8 @@ from uuid import UUID
 
 from django.db.models import Q
 
-from milepost.history.models import RouteChunk, Trip
+from milepost.history.entries import TripEntry
+from milepost.history.models import RouteChunk
 from milepost.history.timeline import Timeline
 from milepost.rules.records import RoutePoint, RouteRecord
 
@@ -26,7 +27,7 @@ def slice_points(points: list[RoutePoint], start: datetime, end: datetime) -> li
     return points[bisect_right(points, start, key=get_ts) : bisect_left(points, end, key=get_ts)]
 
 
-def build_route(trip: Trip, points: list[RoutePoint]) -> list[RoutePoint]:
+def build_route(trip: TripEntry, points: list[RoutePoint]) -> list[RoutePoint]:
     return [trip.start_point, *slice_points(points, trip.start_ts, trip.end_ts), trip.end_point]
 
 

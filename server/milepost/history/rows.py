@@ -67,7 +67,7 @@ def build_row(vehicle_id: UUID, emitted_ts: datetime, record: Record) -> Period:
 
 
 def fill_addresses(
-    rows: Sequence[tuple[Fleet, Period]], indexes: Mapping[UUID, GeofenceIndex] | None = None
+    rows: Sequence[tuple[Fleet, Period]], indexes: Mapping[UUID, GeofenceIndex]
 ) -> None:
     locations: list[tuple[Fleet, HasCoordinates]] = []
     for fleet, row in rows:

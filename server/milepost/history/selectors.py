@@ -3,13 +3,13 @@ from uuid import UUID
 
 from django.utils import timezone
 
-from milepost.geofences.addresses import find_addresses
+from milepost.geofences.addresses import AddressResolver
 from milepost.history import responses
 from milepost.history.activity import Activity, measure_activity
-from milepost.history.models import Period, SignalGap, Stop, Trip
+from milepost.history.entries import GapEntry, StopEntry, TripEntry
+from milepost.history.models import SignalGap
 from milepost.history.routes import Resolution, build_route, load_points
-from milepost.history.rows import fill_addresses
-from milepost.history.timeline import Timeline, load_periods, load_timelines
+from milepost.history.timeline import Timeline, load_entries, load_timelines
 from milepost.rules.records import RoutePoint
 from milepost.tracking.selectors import load_rule_states
 from milepost.vehicles.models import Vehicle
@@ -18,13 +18,13 @@ from milepost.vehicles.models import Vehicle
 MAX_DETAILED_DURATION = timedelta(hours=48)
 
 
-def get_period_id(period: Period) -> str:
+def build_period_id(kind: str, start_ts: datetime) -> str:
     """Return an ID that survives the period's completion, and a replay that keeps its start."""
-    return f"{period._meta.model_name}-{period.start_ts.timestamp():.6f}"
+    return f"{kind}-{start_ts.timestamp():.6f}"
 
 
-def load_trip_points(vehicle_id: UUID, timeline: Timeline) -> list[RoutePoint]:
-    trips = timeline.trips
+def load_trip_points(timeline: Timeline) -> list[RoutePoint]:
+    vehicle_id, trips = timeline.vehicle_id, timeline.trips
     if not trips:
         return []
     duration = sum((trip.end_ts - trip.start_ts for trip in trips), timedelta())
@@ -33,17 +33,21 @@ def load_trip_points(vehicle_id: UUID, timeline: Timeline) -> list[RoutePoint]:
     return load_points({vehicle_id: timeline}, [span], resolution)[vehicle_id]
 
 
-def build_trip(trip: Trip, timeline: Timeline, points: list[RoutePoint]) -> responses.Trip:
+def build_trip(
+    trip: TripEntry, timeline: Timeline, points: list[RoutePoint], addresses: AddressResolver
+) -> responses.Trip:
     is_in_progress = trip.start_ts == timeline.present.trip_start_ts
     return responses.Trip(
-        id=get_period_id(trip),
-        vehicle_id=trip.vehicle_id,
+        id=build_period_id("trip", trip.start_ts),
+        vehicle_id=timeline.vehicle_id,
         start_ts=trip.start_ts,
         end_ts=None if is_in_progress else trip.end_ts,
         distance_km=trip.distance_km,
         max_speed_kmh=trip.max_speed_kmh,
-        start_address=trip.start_address,
-        end_address=None if is_in_progress else trip.end_address,
+        start_address=addresses.resolve_address(trip.start_point, trip.start_address),
+        end_address=None
+        if is_in_progress
+        else addresses.resolve_address(trip.end_point, trip.end_address),
         route=[
             responses.RoutePoint(
                 ts=point.ts, lat=point.lat, lon=point.lon, speed_kmh=point.speed_kmh
@@ -53,22 +57,22 @@ def build_trip(trip: Trip, timeline: Timeline, points: list[RoutePoint]) -> resp
     )
 
 
-def build_stop(stop: Stop) -> responses.Stop:
+def build_stop(stop: StopEntry, vehicle_id: UUID, addresses: AddressResolver) -> responses.Stop:
     return responses.Stop(
-        id=get_period_id(stop),
-        vehicle_id=stop.vehicle_id,
+        id=build_period_id("stop", stop.start_ts),
+        vehicle_id=vehicle_id,
         start_ts=stop.start_ts,
         end_ts=stop.end_ts,
         lat=stop.point.lat,
         lon=stop.point.lon,
-        address=stop.address,
+        address=addresses.resolve_address(stop.point, stop.address),
         is_engine_running=stop.idle_seconds > (stop.end_ts - stop.start_ts).total_seconds() / 2,
     )
 
 
-def build_gap(gap: SignalGap) -> responses.SignalGap:
+def build_gap(gap: GapEntry) -> responses.SignalGap:
     return responses.SignalGap(
-        id=get_period_id(gap),
+        id=build_period_id("gap", gap.start_ts),
         start_ts=gap.start_ts,
         end_ts=gap.end_ts,
         start_lat=gap.start_point.lat,
@@ -79,20 +83,19 @@ def build_gap(gap: SignalGap) -> responses.SignalGap:
 
 
 def build_current_pause(
-    vehicle: Vehicle, timeline: Timeline, start: datetime, end: datetime
+    timeline: Timeline, start: datetime, end: datetime, addresses: AddressResolver
 ) -> responses.CurrentPause | None:
     if timeline.present.pause is None:
         return None
     first, newest = timeline.present.pause
     if first.ts >= end or start > max(newest.ts, timezone.now()):
         return None
-    [address] = find_addresses([(vehicle.fleet, first)])
     return responses.CurrentPause(
         start_ts=first.ts,
         state="idle" if newest.ignition else "parked",
         lat=first.lat,
         lon=first.lon,
-        address=address,
+        address=addresses.resolve_address(first),
     )
 
 
@@ -110,15 +113,14 @@ def build_totals(activity: Activity) -> responses.HistoryTotals:
 def get_history(vehicle: Vehicle, start: datetime, end: datetime) -> responses.History:
     timelines = load_timelines(load_rule_states([vehicle.id]), start, end)
     timeline = timelines[vehicle.id]
-    periods: list[Period] = [*timeline.trips, *timeline.stops]
-    fill_addresses([(vehicle.fleet, period) for period in periods if period._state.adding])
-    gaps = load_periods(SignalGap, {vehicle.id: timeline.present}, start, end)[vehicle.id]
-    points = load_trip_points(vehicle.id, timeline)
+    addresses = AddressResolver(vehicle.fleet)
+    gaps = load_entries(SignalGap, GapEntry, {vehicle.id: timeline.present}, start, end)[vehicle.id]
+    points = load_trip_points(timeline)
     [activity] = measure_activity(timelines, [start, end])[vehicle.id]
     return responses.History(
-        trips=[build_trip(trip, timeline, points) for trip in timeline.trips],
-        stops=[build_stop(stop) for stop in timeline.stops],
+        trips=[build_trip(trip, timeline, points, addresses) for trip in timeline.trips],
+        stops=[build_stop(stop, vehicle.id, addresses) for stop in timeline.stops],
         gaps=[build_gap(gap) for gap in gaps],
-        current_pause=build_current_pause(vehicle, timeline, start, end),
+        current_pause=build_current_pause(timeline, start, end, addresses),
         totals=build_totals(activity),
     )

@@ -3,6 +3,8 @@ from datetime import datetime, timedelta
 import pytest
 from msgspec.structs import replace
 
+from milepost.common.geometry import Point
+from milepost.geofences.shapes import Circle
 from milepost.geofences.tests.factories import GeofenceFactory
 from milepost.rules.tests.tracks import Track
 from milepost.testing.trackers import get_past_time
@@ -84,6 +86,17 @@ def test_trip_starts_at_a_geofence_name(member_client, vehicle, parked_seconds):
     [trip] = get_history(member_client, vehicle)["trips"]
 
     assert trip["startAddress"] == "Depot"
+
+
+def test_new_geofence_names_an_earlier_stop(member_client, vehicle):
+    track = start_past_track().drive(100).park(600).drive(100).park(600)
+    upload_fixes(vehicle, track.fixes)
+    GeofenceFactory(fleet=vehicle.fleet, name="Bakery", shape=Circle(Point(52.009, 13), 100))
+
+    history = get_history(member_client, vehicle)
+
+    [first_trip, second_trip], [stop] = history["trips"], history["stops"]
+    assert {first_trip["endAddress"], stop["address"], second_trip["startAddress"]} == {"Bakery"}
 
 
 @pytest.mark.parametrize(("ignition", "expected_state"), [(True, "idle"), (False, "parked")])
