@@ -897,6 +897,11 @@ paths:
         schema:
           type: string
           format: uuid
+      - in: query
+        name: vehicleId
+        schema:
+          type: string
+          format: uuid
       tags:
       - geofences
       security:

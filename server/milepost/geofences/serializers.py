@@ -5,6 +5,7 @@ from shapely import LinearRing
 
 from milepost.common.geometry import Point
 from milepost.common.serializers import FloatField, Serializer
+from milepost.fleets.serializers import FleetFilterSerializer
 from milepost.geofences.shapes import Circle, Polygon, Shape
 
 MIN_RADIUS_M = 50
@@ -66,6 +67,10 @@ def build_shape(fields: dict[str, Any]) -> Shape:
     if kind == "polygon":
         return build_polygon(fields["points"])
     return Circle(Point(fields["center_lat"], fields["center_lon"]), fields["radius_m"])
+
+
+class GeofenceFilterSerializer(FleetFilterSerializer):
+    vehicle_id = serializers.UUIDField(required=False)
 
 
 class GeofenceSettingsSerializer(Serializer):

@@ -8,21 +8,24 @@ from rest_framework.views import APIView
 
 from milepost.common.serializers import validate_input
 from milepost.fleets.permissions import require_owner
-from milepost.fleets.serializers import FleetFilterSerializer
 from milepost.geofences.responses import Geofence, GeofenceList, build_geofence
-from milepost.geofences.selectors import get_geofence, list_geofences
-from milepost.geofences.serializers import GeofenceSettingsSerializer, NewGeofenceSerializer
+from milepost.geofences.selectors import filter_geofences, get_geofence
+from milepost.geofences.serializers import (
+    GeofenceFilterSerializer,
+    GeofenceSettingsSerializer,
+    NewGeofenceSerializer,
+)
 from milepost.geofences.services import create_geofence, delete_geofence, update_geofence
 
 
 class GeofenceListView(APIView):
     @extend_schema(
-        operation_id="geofences_list", parameters=[FleetFilterSerializer], responses=GeofenceList
+        operation_id="geofences_list", parameters=[GeofenceFilterSerializer], responses=GeofenceList
     )
     def get(self, request: Request) -> Response:
         """List the geofences by name, in one page."""
-        filters = validate_input(FleetFilterSerializer, request.query_params)
-        geofences = [build_geofence(row) for row in list_geofences().filter(**filters)]
+        filters = validate_input(GeofenceFilterSerializer, request.query_params)
+        geofences = [build_geofence(row) for row in filter_geofences(**filters)]
         # Names are encrypted, so the database cannot order by them.
         geofences.sort(key=lambda geofence: (geofence.name.casefold(), geofence.created_at))
         return Response(GeofenceList(results=geofences, next=None))

@@ -7,7 +7,7 @@ from milepost.common.geometry import Point
 from milepost.geofences.models import Geofence
 from milepost.geofences.shapes import Circle
 from milepost.geofences.tests.factories import GeofenceFactory
-from milepost.testing.factories import VehicleFactory
+from milepost.testing.factories import MembershipFactory, VehicleFactory
 from milepost.vehicles.services import delete_vehicle
 
 CIRCLE = {"kind": "circle", "centerLat": 52.0, "centerLon": 13.0, "radiusM": 200}
@@ -50,6 +50,17 @@ def test_owner_creates_a_polygon(owner_client, fleet, points):
     response = post_geofence(owner_client, fleet, kind="polygon", points=points)
 
     assert response.json()["points"] == points
+
+
+def test_vehicle_filter_lists_the_geofences_that_apply_to_it(owner_client, owner, fleet, vehicle):
+    GeofenceFactory(fleet=fleet, name="All")
+    GeofenceFactory(fleet=fleet, name="Assigned", vehicle_ids=[vehicle.id])
+    GeofenceFactory(fleet=fleet, vehicle_ids=[VehicleFactory(fleet=fleet).id])
+    GeofenceFactory(fleet=MembershipFactory(user=owner).fleet)
+
+    results = owner_client.get("/geofences", {"vehicleId": vehicle.id}).json()["results"]
+
+    assert [geofence["name"] for geofence in results] == ["All", "Assigned"]
 
 
 def test_closed_ring_loses_its_repeated_point(owner_client, fleet):
