@@ -4629,6 +4629,9 @@ components:
       title: Position
       type: object
       properties:
+        vehicleId:
+          type: string
+          format: uuid
         ts:
           type: string
         lat:
@@ -4652,6 +4655,7 @@ components:
           - type: number
           - type: 'null'
       required:
+      - vehicleId
       - ts
       - lat
       - lon

@@ -132,6 +132,7 @@ REST_FRAMEWORK = {
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["milepost.common.json.JSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["milepost.common.json.JSONRenderer"],
+    "DEFAULT_CONTENT_NEGOTIATION_CLASS": "milepost.common.negotiation.ContentNegotiation",
     "DEFAULT_PAGINATION_CLASS": "milepost.common.pagination.CursorPagination",
     "DEFAULT_SCHEMA_CLASS": "milepost.common.schema.AutoSchema",
     "EXCEPTION_HANDLER": "milepost.common.error_responses.handle_exception",

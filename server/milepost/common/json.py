@@ -8,6 +8,7 @@ from rest_framework import parsers, renderers
 from rest_framework.exceptions import ParseError
 
 from milepost.common.errors import PayloadTooLarge
+from milepost.common.json_limits import validate_structure
 
 MAX_BODY_BYTES = 1_000_000
 
@@ -39,7 +40,9 @@ class JSONParser(parsers.BaseParser):
         media_type: str | None = None,
         parser_context: Mapping[str, Any] | None = None,
     ) -> Any:
-        return decode_json(read_body(stream))
+        body = decode_json(read_body(stream))
+        validate_structure(body)
+        return body
 
 
 class JSONRenderer(renderers.BaseRenderer):

@@ -6,12 +6,11 @@ from urllib.parse import parse_qsl
 from django.utils import timezone
 from drf_spectacular.utils import extend_schema
 from rest_framework.exceptions import ParseError
-from rest_framework.renderers import BaseRenderer
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from milepost.common.errors import PayloadTooLarge, Unprocessable
-from milepost.common.json import JSONRenderer, decode_json, read_body
+from milepost.common.json import decode_json, read_body
 from milepost.common.structs import CamelStruct
 from milepost.common.views import PublicView
 from milepost.ingest import tracker_schema
@@ -79,17 +78,7 @@ def decode_json_or_none(body: bytes) -> Any:
         return None
 
 
-class TrackerView(PublicView):
-    renderer = JSONRenderer()
-
-    def perform_content_negotiation(
-        self, request: Request, force: bool = False
-    ) -> tuple[BaseRenderer, str]:
-        # A tracker's Accept header is arbitrary, and must not cost it a position.
-        return self.renderer, self.renderer.media_type
-
-
-class IngestView(TrackerView):
+class IngestView(PublicView):
     authentication_classes = [IngestKeyAuthentication]
 
     @extend_schema(
@@ -117,7 +106,7 @@ class IngestView(TrackerView):
     parameters=tracker_schema.OSMAND_PARAMETERS,
     responses=IngestResult,
 )
-class OsmAndView(TrackerView):
+class OsmAndView(PublicView):
     def get(self, request: Request, ingest_key: str) -> Response:
         return self.post(request, ingest_key)
 
@@ -137,7 +126,7 @@ class OsmAndView(TrackerView):
         return Response(ingest_reading(ingest_key, reading))
 
 
-class TraccarView(TrackerView):
+class TraccarView(PublicView):
     authentication_classes = [IngestKeyAuthentication]
 
     @extend_schema(

@@ -1,11 +1,13 @@
 """A report's local dates, the period it is compared with, and the points of its series."""
 
 from dataclasses import dataclass
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from typing import Literal
 from zoneinfo import ZoneInfo
 
 from dateutil.relativedelta import MO, relativedelta
+
+from milepost.history.days import list_day_boundaries
 
 SeriesInterval = Literal["day", "week", "month"]
 
@@ -51,10 +53,8 @@ class Period:
 
     def get_time_range(self, time_zone: ZoneInfo) -> tuple[datetime, datetime]:
         """Return the inclusive start and the exclusive end."""
-        return (
-            datetime.combine(self.start, time.min, time_zone),
-            datetime.combine(self.end + ONE_DAY, time.min, time_zone),
-        )
+        boundaries = list_day_boundaries(self.start, self.day_count, time_zone)
+        return boundaries[0], boundaries[-1]
 
     def get_previous(self) -> "Period":
         """Return the preceding period: as many whole months if this has any, else as many days."""

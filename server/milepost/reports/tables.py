@@ -1,5 +1,6 @@
 """Each report as a table in the reader's units: a header, a row per vehicle, and the totals."""
 
+from milepost.common.csv_files import Cell, Table
 from milepost.common.units import (
     KM_PER_MILE,
     LITRES_PER_VOLUME_UNIT,
@@ -7,7 +8,6 @@ from milepost.common.units import (
     Units,
     VolumeUnit,
 )
-from milepost.reports.csv_files import Cell, Table
 from milepost.reports.responses import (
     ActivityReport,
     ActivityTotals,

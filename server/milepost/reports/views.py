@@ -9,12 +9,12 @@ from rest_framework.views import APIView
 
 from milepost.accounts.authentication import get_request_user
 from milepost.accounts.units import get_user_units
+from milepost.common.csv_files import Table, build_csv_response
 from milepost.common.serializers import validate_input
 from milepost.common.structs import CamelStruct
 from milepost.common.units import Units
 from milepost.fleets.permissions import require_member
 from milepost.reports.activity import build_activity_report
-from milepost.reports.csv_files import Table, build_csv_response
 from milepost.reports.fuel import build_fuel_report
 from milepost.reports.maintenance import build_maintenance_report
 from milepost.reports.responses import ActivityReport, FuelReport, MaintenanceReport
@@ -33,10 +33,6 @@ def describe_report(report_class: type[CamelStruct]) -> dict[str, Any]:
 
 
 class ReportView(APIView):
-    def perform_content_negotiation(self, request: Request, force: bool = False) -> Any:
-        # The `format` parameter selects CSV, so "Accept: text/csv" must not cause a 406.
-        return super().perform_content_negotiation(request, force=True)
-
     def build_response(
         self,
         report_type: str,

@@ -32,6 +32,7 @@ class LiveVehicle(CamelStruct):
 
 
 class Position(CamelStruct):
+    vehicle_id: UUID
     ts: datetime
     lat: float
     lon: float
@@ -67,8 +68,9 @@ def build_live_vehicle(vehicle: Vehicle, live_state: LiveState) -> LiveVehicle:
     )
 
 
-def build_position(fix: Fix) -> Position:
+def build_position(vehicle_id: UUID, fix: Fix) -> Position:
     return Position(
+        vehicle_id=vehicle_id,
         ts=fix.ts,
         lat=fix.lat,
         lon=fix.lon,

@@ -29,4 +29,5 @@ class PositionListView(APIView):
         if len(fixes) > POSITION_PAGE_SIZE:
             cursor = fixes.pop().ts.isoformat()
             next_url = replace_query_param(request.build_absolute_uri(), "from", cursor)
-        return Response(PositionList(results=[build_position(fix) for fix in fixes], next=next_url))
+        results = [build_position(vehicle.id, fix) for fix in fixes]
+        return Response(PositionList(results=results, next=next_url))

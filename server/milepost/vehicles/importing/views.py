@@ -1,4 +1,3 @@
-import csv
 from uuid import UUID
 
 from django.http import HttpResponse
@@ -12,6 +11,7 @@ from rest_framework.views import APIView
 
 from milepost.accounts.authentication import get_request_user
 from milepost.accounts.units import get_user_units
+from milepost.common.csv_files import build_csv_response
 from milepost.common.errors import PayloadTooLarge
 from milepost.common.serializers import Serializer, validate_input
 from milepost.common.units import Units
@@ -22,7 +22,6 @@ from milepost.vehicles.importing.services import confirm_import, discard_import,
 
 MAX_FILE_BYTES = 2 * 1024 * 1024
 MAX_MULTIPART_OVERHEAD_BYTES = 10_000
-BYTE_ORDER_MARK = "\ufeff"
 
 
 class FileTooLarge(PayloadTooLarge):
@@ -81,8 +80,4 @@ class VehicleImportTemplateView(APIView):
     @extend_schema(responses={(200, "text/csv"): OpenApiTypes.STR})
     def get(self, request: Request, fleet_id: UUID) -> HttpResponse:
         headings = build_template_headings(require_owner_units(request, fleet_id))
-        # The mark makes Excel open the file, and save it again, as UTF-8.
-        response = HttpResponse(BYTE_ORDER_MARK, content_type="text/csv; charset=utf-8")
-        response["Content-Disposition"] = 'attachment; filename="vehicles.csv"'
-        csv.writer(response).writerow(headings)
-        return response
+        return build_csv_response([list(headings)], "vehicles.csv")
