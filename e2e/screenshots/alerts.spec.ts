@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
 import type { Schemas } from '../../dev/client/api';
 import type { DemoContext } from '../../dev/demo/context';
-import { createAccount, createFleet, expect, test } from '../support';
+import { createAccount, createFleet, test } from '../support';
 import { captureScreen, getVehicle } from './support';
 
 function getAlertPath(type: Schemas['Alert']['type']) {
@@ -15,13 +14,6 @@ function getAlertPath(type: Schemas['Alert']['type']) {
     }
     return `alerts/${alert.id}`;
   };
-}
-
-/** The map's worker cannot load once the browser is offline. Its first tile shows that it has. */
-async function waitForMapTile(page: Page) {
-  await expect
-    .poll(async () => (await page.requests()).map(request => request.url()))
-    .toContainEqual(expect.stringContaining('/basemap/'));
 }
 
 test.describe('with the notification permission', () => {
@@ -68,7 +60,6 @@ captureScreen('alert', {
 
 captureScreen('alert-geofence', {
   path: getAlertPath('geofence_exit'),
-  open: waitForMapTile,
   filled: page => page.getByText('Geofence exit ·'),
   states: { offline: true },
 });

@@ -6,6 +6,9 @@ export default defineConfig({
   ...browserTestConfig,
   testDir: __dirname,
   testIgnore: [],
+  // Captures are independent, and each spends much of its time waiting for rendering.
+  fullyParallel: true,
+  workers: 3,
   globalSetup: [
     path.join(__dirname, '../support/buildWebClient.ts'),
     path.join(__dirname, 'support/setUpDemo.ts'),

@@ -1,11 +1,38 @@
 import { View } from 'react-native';
 import { createStyles, radius, spacing } from '../theme';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 
 export interface Metric {
   label: string;
   value: string;
   unit?: string;
+}
+
+/** A bold value, followed by its muted unit. */
+export function MetricValue({
+  value,
+  unit,
+  size,
+}: Omit<Metric, 'label'> & Pick<TextProps, 'size'>) {
+  const unitSize = size === 'display' ? 'subtitle' : 'label';
+  return (
+    <Text size={size} weight="semibold">
+      {value}
+      {unit && <Text size={unitSize} color="textMuted">{` ${unit}`}</Text>}
+    </Text>
+  );
+}
+
+/** The main figure of a chart's card. */
+export function HeadlineMetric({ label, value, unit }: Metric) {
+  return (
+    <View accessible>
+      <Text size="caption" color="textMuted">
+        {label}
+      </Text>
+      <MetricValue size="display" value={value} unit={unit} />
+    </View>
+  );
 }
 
 /** Outlined tiles, three across. */
@@ -18,10 +45,7 @@ export function Metrics({ items }: { items: Metric[] }) {
           <Text size="caption" color="textMuted">
             {label}
           </Text>
-          <Text size="subtitle" weight="semibold">
-            {value}
-            {unit && <Text size="label" color="textMuted">{` ${unit}`}</Text>}
-          </Text>
+          <MetricValue size="subtitle" value={value} unit={unit} />
         </View>
       ))}
     </View>

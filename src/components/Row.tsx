@@ -11,7 +11,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface RowProps extends Pick<
+interface RowProps extends Pick<
   TouchableProps,
   'onPress' | 'disabled' | 'role' | 'aria-label' | 'aria-checked'
 > {
@@ -116,7 +116,7 @@ export function ListRow({
   );
 }
 
-interface InfoRowProps extends Pick<RowProps, 'onPress' | 'trailing'> {
+interface InfoRowProps extends Pick<RowProps, 'onPress'> {
   label: string;
   value: string;
   icon: IconName;
@@ -124,19 +124,12 @@ interface InfoRowProps extends Pick<RowProps, 'onPress' | 'trailing'> {
 }
 
 /** A colour bar, a muted label over a bold value, and an icon of the same colour. */
-export function InfoRow({
-  label,
-  value,
-  icon,
-  color,
-  trailing,
-  onPress,
-}: InfoRowProps) {
+export function InfoRow({ label, value, icon, color, onPress }: InfoRowProps) {
   const { colors } = useTheme();
   return (
     <Row
       leading={<ColorBar color={colors[color]} />}
-      trailing={trailing ?? <Icon name={icon} size={18} color={color} />}
+      trailing={<Icon name={icon} size={18} color={color} />}
       onPress={onPress}
     >
       <Text size="caption" color="textMuted">

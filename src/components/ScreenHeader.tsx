@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ComponentProps, type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme';
+import { StyleSheet } from 'react-native';
 import { IconButton } from './Button';
-import { Heading, Text } from './Text';
+import { TitleRow } from './TitleRow';
 
 /** Names the browser tab. */
 export function usePageTitle(title: string): void {
@@ -41,35 +40,16 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   usePageTitle(title);
   return (
-    <View style={styles.header}>
-      {!isTab && <BackButton />}
-      <View style={[styles.titles, isTab && styles.tabTitles]}>
-        <Heading
-          level={1}
-          size={isTab ? 'title' : 'subtitle'}
-          numberOfLines={1}
-        >
-          {title}
-        </Heading>
-        {subtitle && (
-          <Text size="caption" color="textMuted" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        )}
-      </View>
-      {actions && <View style={styles.actions}>{actions}</View>}
-    </View>
+    <TitleRow
+      title={title}
+      subtitle={subtitle}
+      isLarge={isTab}
+      leading={!isTab && <BackButton />}
+      style={styles.header}
+    >
+      {actions}
+    </TitleRow>
   );
 }
 
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    minHeight: 48,
-  },
-  titles: { flex: 1 },
-  tabTitles: { paddingLeft: spacing.xs },
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-});
+const styles = StyleSheet.create({ header: { minHeight: 48 } });

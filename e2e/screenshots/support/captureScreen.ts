@@ -6,7 +6,7 @@ import { DEMO_MEMBER, DEMO_OWNER } from '../../../dev/demo/logins';
 import { ROOT_DIRECTORY } from '../../../dev/stack/settings';
 import { expect, signIn, test, VIEWPORTS } from '../../support';
 import { loadDemo } from './demo';
-import { saveScreenshot } from './saveScreenshot';
+import { saveScreenshot, waitForRendering } from './saveScreenshot';
 
 type State = 'filled' | 'loading' | 'empty' | 'error' | 'offline' | 'member';
 type Locate = (page: Page) => Locator;
@@ -90,6 +90,7 @@ async function showState(page: Page, screen: Screen, state: State) {
   if (state === 'offline') {
     await waitForVisible(screen.filled(page));
     await page.waitForLoadState('networkidle');
+    await waitForRendering(page);
     await page.context().setOffline(true);
   }
   const option = state === 'filled' ? screen.filled : screen.states?.[state];

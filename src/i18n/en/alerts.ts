@@ -88,7 +88,7 @@ export const alerts = {
     allowedHours: 'Allowed hours',
     tracker: 'Tracker',
     stillOffline: 'Still offline',
-    center: 'Center on the alert',
+    center: 'Centre on the alert',
     openVehicle: 'Open {{vehicle}}',
     openHistory: 'See that day’s trips',
     openMaintenance: 'Open maintenance',

@@ -8,7 +8,6 @@ export const fleets = {
   timeZone: 'Time zone',
   timeZoneHint: 'Days, schedules and reports follow this time zone.',
   unit: 'Distance unit',
-  units: { km: 'Kilometres', mi: 'Miles' },
   switcher: {
     title: 'Your fleets',
     hint: 'Switch or add a fleet',

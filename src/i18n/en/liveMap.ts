@@ -14,6 +14,4 @@ export const liveMap = {
     'Add a vehicle and connect its tracker. It appears here with its first position.',
   emptyMemberMessage:
     'Vehicles appear here once an owner of the fleet adds them.',
-  addVehicle: 'Add vehicle',
-  showAll: 'Show all vehicles',
 };

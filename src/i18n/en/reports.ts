@@ -88,6 +88,5 @@ export const reports = {
   noVehicles: {
     title: 'No vehicles yet',
     message: 'Reports fill in as soon as your fleet has a vehicle on the road.',
-    action: 'Add vehicle',
   },
 };

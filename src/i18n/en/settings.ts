@@ -1,6 +1,5 @@
 export const settings = {
   title: 'Settings',
-  notifications: 'Notifications',
   notificationsSummary: 'Alert types, quiet hours and e-mail',
   fleetSummary: '{{city}} time · {{unit}}',
   units: {

@@ -24,8 +24,6 @@ export const vehicles = {
     ignition: 'Ignition',
     on: 'On',
     off: 'Off',
-    follow: 'Follow live',
-    history: 'History',
     logFuel: 'Log fuel',
     logCharge: 'Log charge',
     updated: 'Updated {{timeAgo}}',
@@ -37,8 +35,6 @@ export const vehicles = {
     connect: 'Connect tracker',
     settingsTitle: 'Rules and records',
     anyTime: 'Any time',
-    fuelLog: 'Fuel log',
-    chargingLog: 'Charging log',
     tracker: 'Tracker',
   },
   form: {

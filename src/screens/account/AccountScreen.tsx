@@ -12,6 +12,7 @@ import {
   ListRow,
   Screen,
   showToast,
+  SubmitFooter,
   Text,
   useDiscardGuard,
 } from '../../components';
@@ -20,7 +21,6 @@ import { spacing } from '../../theme';
 import { createSubmitHandler } from '../../utils/forms';
 import { Avatar } from '../members/Avatar';
 import { SignOutButton } from './SignOutButton';
-import { SubmitFooter } from './SubmitFooter';
 import { VerifyEmailBanner } from './VerifyEmailBanner';
 
 const MAX_NAME_LENGTH = 60;

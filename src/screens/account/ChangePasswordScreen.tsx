@@ -4,10 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { changePassword } from '../../api/account';
-import { Screen, showToast } from '../../components';
+import { Screen, showToast, SubmitFooter } from '../../components';
 import { createSubmitHandler } from '../../utils/forms';
 import { createPasswordSchema, PasswordField } from '../auth/fields';
-import { SubmitFooter } from './SubmitFooter';
 
 export function ChangePasswordScreen() {
   const { t } = useTranslation();

@@ -4,11 +4,16 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { deleteAccount } from '../../api/account';
 import { useFleets } from '../../api/fleets';
-import { Banner, confirmAction, Screen, showToast } from '../../components';
+import {
+  Banner,
+  confirmAction,
+  Screen,
+  showToast,
+  SubmitFooter,
+} from '../../components';
 import { useUser } from '../../store/account';
 import { createSubmitHandler } from '../../utils/forms';
 import { createPasswordSchema, PasswordField } from '../auth/fields';
-import { SubmitFooter } from './SubmitFooter';
 
 export function DeleteAccountScreen() {
   const { t } = useTranslation();

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod/mini';
 import { resendVerificationCode, verifyEmail } from '../../api/account';
-import { StateMessage } from '../../components';
+import { StateMessage, SubmitFooter } from '../../components';
 import { useUser } from '../../store/account';
 import { spacing } from '../../theme';
 import { createSubmitHandler } from '../../utils/forms';
 import { CodeField, createCodeSchema } from '../auth/fields';
 import { ResendCodeButton } from '../auth/ResendCodeButton';
-import { SubmitFooter } from './SubmitFooter';
 
 /** Asks for the mailed code. On success, `useUser().isEmailVerified` becomes true. */
 export function VerifyEmailForm({ title }: { title: string }) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod/mini';
 import type { Schemas } from '../../api/types';
-import { Button, FormError } from '../../components';
+import { Button, SubmitFooter } from '../../components';
 import { spacing } from '../../theme';
 import { createEmailSchema, createSubmitHandler } from '../../utils/forms';
 import { createPasswordSchema, EmailField, PasswordField } from './fields';
@@ -61,11 +61,11 @@ export function CredentialsForm({
           style={styles.forgotLink}
         />
       )}
-      <FormError control={form.control} />
-      <Button
+      <SubmitFooter
+        isEnabledOffline
+        control={form.control}
         label={submitLabel}
-        isBusy={form.formState.isSubmitting}
-        onPress={submitForm}
+        onSubmit={submitForm}
       />
     </>
   );

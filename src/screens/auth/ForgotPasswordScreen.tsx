@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { requestPasswordReset } from '../../api/account';
-import { Button, FormError } from '../../components';
+import { SubmitFooter } from '../../components';
 import type { ScreenProps } from '../../navigation/routeDefinitions';
 import { createEmailSchema, createSubmitHandler } from '../../utils/forms';
 import { AuthLayout } from './AuthLayout';
@@ -41,11 +41,11 @@ export function CodeRequestForm({
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-      <FormError control={form.control} />
-      <Button
+      <SubmitFooter
+        isEnabledOffline
+        control={form.control}
         label={t('auth.forgot.submit')}
-        isBusy={form.formState.isSubmitting}
-        onPress={submitForm}
+        onSubmit={submitForm}
       />
     </AuthLayout>
   );

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { requestPasswordReset, resetPassword } from '../../api/account';
-import { Button, FormError, showToast } from '../../components';
+import { showToast, SubmitFooter } from '../../components';
 import type { ScreenProps } from '../../navigation/routeDefinitions';
 import { createSubmitHandler } from '../../utils/forms';
 import { AuthLayout } from './AuthLayout';
@@ -59,11 +59,11 @@ export function ResetPasswordScreen({
         enterKeyHint="go"
         onSubmitEditing={submitForm}
       />
-      <FormError control={form.control} />
-      <Button
+      <SubmitFooter
+        isEnabledOffline
+        control={form.control}
         label={t('auth.reset.submit')}
-        isBusy={form.formState.isSubmitting}
-        onPress={submitForm}
+        onSubmit={submitForm}
       />
       <ResendCodeButton sendCode={() => requestPasswordReset(email)} />
     </AuthLayout>

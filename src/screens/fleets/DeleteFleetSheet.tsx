@@ -3,10 +3,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { useDeleteFleet } from '../../api/fleets';
-import { Banner, FormTextField, Sheet, showToast } from '../../components';
+import {
+  Banner,
+  FormTextField,
+  Sheet,
+  showToast,
+  SubmitFooter,
+} from '../../components';
 import { useFleet } from '../../store/account';
 import { createSubmitHandler } from '../../utils/forms';
-import { SubmitFooter } from '../account/SubmitFooter';
 
 export function DeleteFleetSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();

@@ -6,10 +6,10 @@ import type { Schemas } from '../../api/types';
 import {
   FormSelectField,
   FormTextField,
+  SubmitFooter,
   useDiscardGuard,
 } from '../../components';
 import { createSubmitHandler, createTextSchema } from '../../utils/forms';
-import { SubmitFooter } from '../account/SubmitFooter';
 import { listTimeZones } from './timeZones';
 
 const UNITS = ['km', 'mi'] as const;
@@ -65,7 +65,7 @@ export function FleetForm({
         icon="ruler"
         options={UNITS.map(value => ({
           value,
-          label: t(`fleets.units.${value}`),
+          label: t(`settings.units.names.${value}`),
         }))}
       />
       <SubmitFooter

@@ -6,9 +6,9 @@ import { useVehicle } from '../../api/vehicles';
 import {
   BackButton,
   Button,
-  Heading,
   Metrics,
   QueryContent,
+  TitleRow,
   usePageTitle,
   VehicleStateBadge,
 } from '../../components';
@@ -25,7 +25,7 @@ import {
   type MapViewHandle,
 } from '../../components/map';
 import type { ScreenProps } from '../../navigation/routeDefinitions';
-import { radius, sizes, spacing } from '../../theme';
+import { radius, sizes } from '../../theme';
 import { NO_VALUE, useFormat } from '../../utils/format';
 import { LocationRow } from '../vehicles/VehicleOverview';
 import type { FollowRoutes } from './routes';
@@ -82,17 +82,9 @@ export function FollowScreen({ route }: ScreenProps<FollowRoutes, 'Follow'>) {
       }
       header={
         vehicle && (
-          <View style={styles.header}>
-            <Heading
-              level={1}
-              size="subtitle"
-              numberOfLines={1}
-              style={styles.name}
-            >
-              {vehicle.name}
-            </Heading>
+          <TitleRow title={vehicle.name}>
             <VehicleStateBadge state={vehicle.state} />
-          </View>
+          </TitleRow>
         )
       }
     >
@@ -141,11 +133,4 @@ const styles = StyleSheet.create({
   },
   badge: { borderRadius: radius.capsule },
   recentre: { minHeight: sizes.touchTarget },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xs,
-  },
-  name: { flex: 1 },
 });

@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { EditContent, FuelEntry, WithEdit } from '../../api/offlineQueue';
 import type { Vehicle } from '../../api/types';
 import {
-  Button,
   FieldRow,
   FormDateTimeField,
-  FormError,
   FormSwitchRow,
   FormTextField,
   Screen,
+  SubmitFooter,
 } from '../../components';
-import { sizes } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { createSubmitHandler } from '../../utils/forms';
 import {
@@ -115,16 +113,13 @@ export function FuelEntryForm({ vehicle, entry, latest }: FuelEntryFormProps) {
     <Screen
       title={t(entry ? 'fuel.edit' : 'fuel.add', { context })}
       subtitle={vehicle.name}
-      maxWidth={sizes.formWidth}
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            label={t('fuel.save', { context })}
-            isBusy={isSubmitting}
-            onPress={handleSubmit}
-          />
-        </>
+        <SubmitFooter
+          isEnabledOffline
+          control={control}
+          label={t('fuel.save', { context })}
+          onSubmit={handleSubmit}
+        />
       }
     >
       {!isSubmitting && <EditNotice edit={entry?.edit} />}

@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FuelEntry } from '../../api/offlineQueue';
-import { Card, Heading, Metrics, Text, TrendChart } from '../../components';
+import {
+  Card,
+  Heading,
+  HeadlineMetric,
+  Metrics,
+  Text,
+  TrendChart,
+} from '../../components';
 import { spacing } from '../../theme';
 import { shiftDate } from '../../utils/calendar';
 import { NO_VALUE, useFormat } from '../../utils/format';
@@ -39,19 +46,11 @@ function ConsumptionCard({
     .join(', ');
   return (
     <Card isPadded>
-      <View accessible>
-        <Text size="caption" color="textMuted">
-          {t('fuel.average')}
-        </Text>
-        <Text size="display" weight="semibold">
-          {average === null ? NO_VALUE : consumption.format(average).value}
-          <Text
-            size="subtitle"
-            weight="medium"
-            color="textMuted"
-          >{` ${consumption.unit}`}</Text>
-        </Text>
-      </View>
+      <HeadlineMetric
+        label={t('fuel.average')}
+        value={average === null ? NO_VALUE : consumption.format(average).value}
+        unit={consumption.unit}
+      />
       {average === null && (
         <Text size="label" color="textMuted">
           {t('fuel.emptyMessage', { context })}

@@ -5,7 +5,7 @@ import {
 } from '../../components/map/geometry';
 import type { Coordinate } from '../../platform/map';
 
-export interface TrackPoint extends Coordinate {
+interface TrackPoint extends Coordinate {
   /** Position on the slider, in milliseconds from the track's start. */
   offsetMs: number;
   /** Epoch milliseconds. */
@@ -15,7 +15,7 @@ export interface TrackPoint extends Coordinate {
   tripIndex: number;
 }
 
-export interface TrackSample extends TrackPoint {
+interface TrackSample extends TrackPoint {
   /** Index of the last point at or before the sample. */
   pointIndex: number;
 }
@@ -25,7 +25,7 @@ export interface PlaybackTrack {
   durationMs: number;
 }
 
-export const MAX_STATIONARY_SPEED_KMH = 5;
+const MAX_STATIONARY_SPEED_KMH = 5;
 /** A longer pause is shortened to this, so that playback skips the nights. */
 const MAX_PAUSE_DURATION_MS = 120_000;
 

@@ -1,33 +1,20 @@
-import { StyleSheet, View } from 'react-native';
-import { Heading } from '../../components';
+import { StyleSheet } from 'react-native';
+import { TitleRow } from '../../components';
 import { ConnectionBadge } from '../../components/map';
 import { useFleet } from '../../store/account';
-import { sizes, spacing, useIsWide } from '../../theme';
+import { sizes, useIsWide } from '../../theme';
 
 export function FleetHeader() {
   const isWide = useIsWide();
   return (
-    <View style={[styles.header, isWide && styles.wide]}>
-      <Heading
-        level={1}
-        size={isWide ? 'title' : 'subtitle'}
-        numberOfLines={1}
-        style={styles.name}
-      >
-        {useFleet().name}
-      </Heading>
+    <TitleRow
+      title={useFleet().name}
+      isLarge={isWide}
+      style={isWide && styles.wide}
+    >
       <ConnectionBadge />
-    </View>
+    </TitleRow>
   );
 }
 
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xs,
-  },
-  wide: { minHeight: sizes.search },
-  name: { flex: 1 },
-});
+const styles = StyleSheet.create({ wide: { minHeight: sizes.search } });

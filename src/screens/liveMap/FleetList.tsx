@@ -63,7 +63,7 @@ export function FleetList({
           ) : (
             <NoMatchMessage
               action={{
-                label: t('liveMap.showAll'),
+                label: t('vehicles.clearFilters'),
                 onPress: filter.clearFilters,
               }}
             />
@@ -88,7 +88,7 @@ function EmptyFleetMessage() {
       action={
         isOwner
           ? {
-              label: t('liveMap.addVehicle'),
+              label: t('vehicles.add'),
               icon: 'plus',
               onPress: () => navigation.navigate('AddVehicle'),
             }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Vehicle } from '../../api/types';
-import { Heading, IconButton, Text, VehicleStateBadge } from '../../components';
+import { IconButton, TitleRow, VehicleStateBadge } from '../../components';
 import { SheetScrollView } from '../../components/map';
 import { spacing } from '../../theme';
 import {
@@ -19,18 +19,15 @@ export function VehiclePanel({ vehicle, onClose }: VehiclePanelProps) {
   const { t } = useTranslation();
   return (
     <>
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <Heading size="subtitle" numberOfLines={1}>
-            {vehicle.name}
-          </Heading>
-          <Text size="caption" color="textMuted" numberOfLines={1}>
-            {getVehicleSubtitle(vehicle)}
-          </Text>
-        </View>
+      <TitleRow
+        level={2}
+        title={vehicle.name}
+        subtitle={getVehicleSubtitle(vehicle)}
+        style={styles.header}
+      >
         <VehicleStateBadge state={vehicle.state} />
         <IconButton icon="xmark" label={t('actions.close')} onPress={onClose} />
-      </View>
+      </TitleRow>
       <SheetScrollView key={vehicle.id} contentContainerStyle={styles.content}>
         <VehicleOverview vehicle={vehicle} />
       </SheetScrollView>
@@ -39,12 +36,6 @@ export function VehiclePanel({ vehicle, onClose }: VehiclePanelProps) {
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
-  titles: { flex: 1, paddingLeft: spacing.xs },
+  header: { padding: spacing.md },
   content: { gap: spacing.md },
 });

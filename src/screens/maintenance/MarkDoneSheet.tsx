@@ -7,11 +7,10 @@ import * as z from 'zod/mini';
 import type { ServiceRecord, WithEdit } from '../../api/offlineQueue';
 import type { Vehicle } from '../../api/types';
 import {
-  Button,
   FormDateTimeField,
-  FormError,
   FormTextField,
   Sheet,
+  SubmitFooter,
 } from '../../components';
 import { useFormat } from '../../utils/format';
 import { createSubmitHandler } from '../../utils/forms';
@@ -76,11 +75,11 @@ export function MarkDoneSheet({
       onClose={onClose}
       footer={
         <>
-          <FormError control={control} />
-          <Button
+          <SubmitFooter
+            isEnabledOffline
+            control={control}
             label={t('maintenance.service.save')}
-            isBusy={form.formState.isSubmitting}
-            onPress={handleSubmit}
+            onSubmit={handleSubmit}
           />
           {children}
         </>

@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next';
 import type { EditContent, Plan, WithEdit } from '../../api/offlineQueue';
 import type { Vehicle } from '../../api/types';
 import {
-  Button,
   Card,
   Chip,
   ChipRow,
   FieldRow,
   FormDateTimeField,
-  FormError,
   FormTextField,
   Screen,
+  SubmitFooter,
   Text,
 } from '../../components';
-import { sizes } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { createSubmitHandler } from '../../utils/forms';
 import {
@@ -97,7 +95,6 @@ export function PlanForm({ vehicle, plan }: PlanFormProps) {
     <Screen
       title={t(plan ? 'maintenance.plan.edit' : 'maintenance.plan.add')}
       subtitle={vehicle.name}
-      maxWidth={sizes.formWidth}
       toolbar={
         !plan && (
           <ChipRow>
@@ -114,14 +111,12 @@ export function PlanForm({ vehicle, plan }: PlanFormProps) {
         )
       }
       footer={
-        <>
-          <FormError control={control} />
-          <Button
-            label={t('maintenance.plan.save')}
-            isBusy={isSubmitting}
-            onPress={handleSubmit}
-          />
-        </>
+        <SubmitFooter
+          isEnabledOffline
+          control={control}
+          label={t('maintenance.plan.save')}
+          onSubmit={handleSubmit}
+        />
       }
     >
       {!isSubmitting && <EditNotice edit={plan?.edit} />}

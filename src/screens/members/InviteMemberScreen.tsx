@@ -8,11 +8,11 @@ import {
   FormTextField,
   Screen,
   showToast,
+  SubmitFooter,
   useDiscardGuard,
 } from '../../components';
 import { useFleet, useUser } from '../../store/account';
 import { createEmailSchema, createSubmitHandler } from '../../utils/forms';
-import { SubmitFooter } from '../account/SubmitFooter';
 import { VerifyEmailForm } from '../account/VerifyEmailForm';
 import { RolePicker } from './RolePicker';
 

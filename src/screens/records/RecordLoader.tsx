@@ -2,7 +2,6 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 import type { Vehicle } from '../../api/types';
 import { useVehicle } from '../../api/vehicles';
 import { QueryContent, Screen } from '../../components';
-import { sizes } from '../../theme';
 
 interface RecordLoaderProps<Item> {
   title: string;
@@ -42,7 +41,7 @@ export function RecordLoader<Item extends { id: string }>({
     data: recordsQuery.data && null,
   };
   return (
-    <Screen title={title} maxWidth={sizes.formWidth}>
+    <Screen title={title}>
       <QueryContent<unknown>
         query={vehicle ? missingRecordQuery : vehicleQuery}
       >

@@ -34,7 +34,7 @@ export function RemoveButton({
   return edit || isOwner ? (
     <Button
       variant="dangerOutline"
-      icon="trash-can"
+      icon="trash"
       label={edit ? t('offline.discardEdit') : deleteLabel}
       onPress={handlePress}
     />

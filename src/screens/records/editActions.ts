@@ -27,7 +27,7 @@ export async function saveEdit(
   }
 }
 
-export interface DeleteText {
+interface DeleteText {
   title: string;
   message: string;
   deletedMessage: string;

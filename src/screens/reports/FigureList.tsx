@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { type Metric, Text } from '../../components';
+import { type Metric, MetricValue, Text } from '../../components';
 import { createStyles, radius, spacing } from '../../theme';
 
 /** One figure a line. Unlike a tile, a line has room for a large fleet's totals. */
@@ -16,10 +16,7 @@ export function FigureList({ metrics }: { metrics: Metric[] }) {
           <Text size="label" color="textMuted">
             {label}
           </Text>
-          <Text weight="semibold">
-            {value}
-            {unit && <Text size="label" color="textMuted">{` ${unit}`}</Text>}
-          </Text>
+          <MetricValue value={value} unit={unit} />
         </View>
       ))}
     </View>

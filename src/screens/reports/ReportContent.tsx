@@ -65,7 +65,7 @@ export function ReportContent({
         message={t('reports.noVehicles.message')}
         action={
           isOwner
-            ? { label: t('reports.noVehicles.action'), icon: 'plus', onPress }
+            ? { label: t('vehicles.add'), icon: 'plus', onPress }
             : undefined
         }
       />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Card, Text, TrendChart } from '../../components';
+import { Badge, Card, HeadlineMetric, TrendChart } from '../../components';
 import { spacing, useIsWide } from '../../theme';
 import type { DateRange } from '../../utils/calendar';
 import { useFormat } from '../../utils/format';
@@ -81,21 +81,7 @@ export function ReportSummary({
       <View style={isWide && styles.chartColumn}>
         <Card isPadded>
           <View style={styles.headline}>
-            <View accessible>
-              <Text size="caption" color="textMuted">
-                {headline.label}
-              </Text>
-              <Text size="display" weight="semibold">
-                {headline.value}
-                {headline.unit && (
-                  <Text
-                    size="subtitle"
-                    weight="medium"
-                    color="textMuted"
-                  >{` ${headline.unit}`}</Text>
-                )}
-              </Text>
-            </View>
+            <HeadlineMetric {...headline} />
             <ChangeBadge headline={headline} range={range} />
           </View>
           {series.length > 1 && (

@@ -17,7 +17,7 @@ export function SettingsScreen() {
   const isOwner = useIsOwner();
   const fleetSummary = t('settings.fleetSummary', {
     city: getTimeZoneOption(fleet.timeZone).label,
-    unit: t(`fleets.units.${fleet.unit}`),
+    unit: t(`settings.units.names.${fleet.unit}`),
   });
   return (
     <Screen title={t('settings.title')}>
@@ -25,7 +25,7 @@ export function SettingsScreen() {
       <Card>
         <ListRow
           icon="bell"
-          title={t('settings.notifications')}
+          title={t('notifications.title')}
           subtitle={t('settings.notificationsSummary')}
           hasChevron
           onPress={() => navigation.navigate('NotificationSettings')}

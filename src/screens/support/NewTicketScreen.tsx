@@ -8,11 +8,11 @@ import {
   FormTextField,
   Screen,
   StateMessage,
+  SubmitFooter,
   useDiscardGuard,
 } from '../../components';
 import { useUser } from '../../store/account';
 import { createSubmitHandler, createTextSchema } from '../../utils/forms';
-import { SubmitFooter } from '../account/SubmitFooter';
 
 const MAX_SUBJECT_LENGTH = 120;
 const MAX_MESSAGE_LENGTH = 5000;

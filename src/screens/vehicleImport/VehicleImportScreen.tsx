@@ -13,6 +13,7 @@ import {
 import {
   Banner,
   Button,
+  ConnectionNotice,
   Screen,
   showErrorToast,
   showToast,
@@ -73,7 +74,7 @@ export function VehicleImportScreen() {
       toolbar={errorMessage && <Banner tone="error" message={errorMessage} />}
       footer={
         <>
-          {!isOnline && <Banner message={t('states.needsConnection')} />}
+          <ConnectionNotice />
           {importId && (
             <Button
               label={t('vehicleImport.confirm', {

@@ -39,13 +39,13 @@ export function VehicleActions({ vehicle }: { vehicle: Vehicle }) {
     <View style={styles.row}>
       <Action
         isPrimary
-        label={t('vehicles.detail.follow')}
+        label={t('follow.title')}
         icon="location-arrow"
         disabled={vehicle.lastFixAt === null}
         onPress={() => navigation.navigate('Follow', params)}
       />
       <Action
-        label={t('vehicles.detail.history')}
+        label={t('history.title')}
         icon="clock-rotate-left"
         onPress={() => navigation.navigate('History', params)}
       />

@@ -13,12 +13,11 @@ import {
 import {
   Button,
   confirmAction,
-  FormError,
   QueryContent,
   Screen,
   showErrorToast,
   showToast,
-  Text,
+  SubmitFooter,
   useDiscardGuard,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/routeDefinitions';
@@ -52,7 +51,7 @@ function VehicleForm({ vehicle: liveVehicle }: { vehicle?: Vehicle }) {
     resolver: zodResolver(createVehicleSchema(format)),
     defaultValues: getDefaultValues(format, vehicle),
   });
-  const { dirtyFields, isDirty, isSubmitting } = form.formState;
+  const { dirtyFields, isDirty } = form.formState;
   const releaseGuard = useDiscardGuard(isDirty);
 
   async function handleSubmit(values: VehicleFormOutput) {
@@ -87,20 +86,11 @@ function VehicleForm({ vehicle: liveVehicle }: { vehicle?: Vehicle }) {
       title={t(vehicle ? 'vehicles.form.editTitle' : 'vehicles.add')}
       subtitle={vehicle?.name}
       footer={
-        <>
-          <FormError control={form.control} />
-          {!isOnline && (
-            <Text size="label" color="textMuted" align="center">
-              {t('states.needsConnection')}
-            </Text>
-          )}
-          <Button
-            label={t('vehicles.form.save')}
-            disabled={!isOnline}
-            isBusy={isSubmitting}
-            onPress={createSubmitHandler(form, handleSubmit, FIELD_NAMES)}
-          />
-        </>
+        <SubmitFooter
+          control={form.control}
+          label={t('vehicles.form.save')}
+          onSubmit={createSubmitHandler(form, handleSubmit, FIELD_NAMES)}
+        />
       }
     >
       <VehicleFields control={form.control} isNew={!vehicle} />

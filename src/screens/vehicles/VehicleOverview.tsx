@@ -6,6 +6,7 @@ import { useIsOwner } from '../../store/account';
 import { useClock } from '../../utils/clock';
 import { NO_VALUE, useFormat } from '../../utils/format';
 import { RecentAlertsCard } from '../alerts/RecentAlertsCard';
+import { getFuelTerms } from '../fuel/fuelTerms';
 import { NextMaintenanceRow } from '../maintenance/NextMaintenanceRow';
 import { VehicleActions } from './VehicleActions';
 
@@ -48,7 +49,7 @@ function SettingsCard({ vehicle }: { vehicle: Vehicle }) {
   const format = useFormat();
   const navigation = useNavigation();
   const isOwner = useIsOwner();
-  const isElectric = vehicle.fuelType === 'electric';
+  const { icon, context } = getFuelTerms(vehicle, format);
   const params = { vehicleId: vehicle.id };
   return (
     <Card title={t('vehicles.detail.settingsTitle')}>
@@ -70,12 +71,8 @@ function SettingsCard({ vehicle }: { vehicle: Vehicle }) {
       />
       <ListRow
         hasChevron
-        icon={isElectric ? 'charging-station' : 'gas-pump'}
-        title={t(
-          isElectric
-            ? 'vehicles.detail.chargingLog'
-            : 'vehicles.detail.fuelLog',
-        )}
+        icon={icon}
+        title={t('fuel.title', { context })}
         onPress={() => navigation.navigate('FuelLog', params)}
       />
       {isOwner && (

@@ -8,9 +8,9 @@ import { type Geofence, useSaveGeofence } from '../../../api/geofences';
 import { useIsOnline } from '../../../api/reachability';
 import {
   Button,
+  ConnectionNotice,
   FormError,
   showToast,
-  Text,
   useDiscardGuard,
   usePageTitle,
 } from '../../../components';
@@ -127,11 +127,7 @@ export function GeofenceEditor({ geofence }: { geofence?: Geofence }) {
       </SheetScrollView>
       <View style={styles.footer}>
         <FormError control={form.control} />
-        {!isOnline && (
-          <Text size="label" color="textMuted" align="center">
-            {t('states.needsConnection')}
-          </Text>
-        )}
+        <ConnectionNotice />
         <View style={styles.buttons}>
           {geofence && (
             <DeleteGeofenceButton geofence={geofence} onDeleted={closeEditor} />

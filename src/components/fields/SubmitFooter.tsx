@@ -1,19 +1,35 @@
 import type { ComponentProps } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../api/reachability';
-import { Button, FormError } from '../../components';
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { FormError } from './FormFields';
+
+/** Says why a form's button is disabled. Renders nothing while online. */
+export function ConnectionNotice() {
+  const { t } = useTranslation();
+  return useIsOnline() ? null : (
+    <Text size="label" color="textMuted" align="center">
+      {t('states.needsConnection')}
+    </Text>
+  );
+}
 
 interface SubmitFooterProps<Values extends FieldValues, Output> extends Pick<
   ComponentProps<typeof Button>,
   'label' | 'variant'
 > {
   control: Control<Values, unknown, Output>;
+  /** Keeps the button enabled without a connection. */
+  isEnabledOffline?: boolean;
   onSubmit(): void;
 }
 
-/** The error and main button of a form that needs a connection. */
+/** A form's error and main button. */
 export function SubmitFooter<Values extends FieldValues, Output>({
   control,
+  isEnabledOffline = false,
   onSubmit,
   ...button
 }: SubmitFooterProps<Values, Output>) {
@@ -22,8 +38,9 @@ export function SubmitFooter<Values extends FieldValues, Output>({
   return (
     <>
       <FormError control={control} />
+      {!isEnabledOffline && <ConnectionNotice />}
       <Button
-        disabled={!isOnline}
+        disabled={!isOnline && !isEnabledOffline}
         isBusy={isSubmitting}
         onPress={onSubmit}
         {...button}

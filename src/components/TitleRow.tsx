@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { spacing } from '../theme';
+import { Heading, Text } from './Text';
+
+interface TitleRowProps {
+  title: string;
+  subtitle?: string;
+  level?: 1 | 2;
+  isLarge?: boolean;
+  leading?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  /** Badges and buttons at the right. */
+  children?: ReactNode;
+}
+
+/** The title of a screen or a panel. A long name is shortened, and the controls keep their size. */
+export function TitleRow({
+  title,
+  subtitle,
+  level = 1,
+  isLarge,
+  leading,
+  style,
+  children,
+}: TitleRowProps) {
+  return (
+    <View style={[styles.row, style]}>
+      {leading}
+      <View style={[styles.titles, !leading && styles.inset]}>
+        <Heading
+          level={level}
+          size={isLarge ? 'title' : 'subtitle'}
+          numberOfLines={1}
+        >
+          {title}
+        </Heading>
+        {subtitle && (
+          <Text size="caption" color="textMuted" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {children && <View style={styles.controls}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+  inset: { paddingLeft: spacing.xs },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});
