@@ -16,8 +16,11 @@ schema.app = get_wsgi_application()
 
 
 @pytest.fixture(autouse=True)
-def _keep_connection_open():
-    """A real WSGI request would close the connection that holds the test's transaction."""
+def _keep_connection_open(record_ids):
+    """A real WSGI request would close the connection that holds the test's transaction.
+
+    This follows `record_ids`, whose test client reconnects the signals after its request.
+    """
     for signal in (signals.request_started, signals.request_finished):
         signal.disconnect(close_old_connections)
     yield
