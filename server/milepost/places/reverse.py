@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Sequence
-from functools import lru_cache
+from functools import cache
 from uuid import UUID
 
 from milepost.common.geometry import HasCoordinates
@@ -22,12 +22,6 @@ class EmptyCell:
         return None
 
 
-@lru_cache(maxsize=1)
-def get_cell_cache(region_ids: frozenset[UUID]) -> BoundedCache[int, Cell | EmptyCell]:
-    """Return the cache for `region_ids`. An import changes them, which discards the cache."""
-    return BoundedCache(MAX_CACHE_BYTES, lambda cell: cell.estimate_bytes())
-
-
 def load_cells(cell_ids: Collection[int]) -> dict[int, Cell | EmptyCell]:
     chunks: defaultdict[int, list[tuple[bytes, bytes]]] = defaultdict(list)
     rows = CellChunk.objects.filter(cell_id__in=cell_ids)
@@ -39,21 +33,46 @@ def load_cells(cell_ids: Collection[int]) -> dict[int, Cell | EmptyCell]:
     }
 
 
-def find_street_addresses(points: Sequence[HasCoordinates]) -> list[str | None]:
-    """Return the address of each point, or None where nothing imported is near.
+class CellCache:
+    """Cells that are no older than `_region_ids`. An import changes the IDs of the regions."""
 
-    One query detects a new import, and one more fetches all cells that the cache lacks.
-    """
-    region_ids = frozenset(Region.objects.values_list("id", flat=True) if points else ())
-    if not region_ids:
-        return [None] * len(points)
-    cache = get_cell_cache(region_ids)
+    def __init__(self) -> None:
+        self._reset(set())
+
+    def _reset(self, region_ids: set[UUID]) -> None:
+        self._cells = BoundedCache[int, Cell | EmptyCell](
+            MAX_CACHE_BYTES, lambda cell: cell.estimate_bytes()
+        )
+        self._region_ids = region_ids
+
+    def get_cells(self, cell_ids: set[int]) -> dict[int, Cell | EmptyCell]:
+        """One query revalidates the cached cells, if any, and one loads the others, if any."""
+        cells = {cell_id: cell for cell_id in cell_ids if (cell := self._cells.get_value(cell_id))}
+        if cells:
+            region_ids = set(Region.objects.values_list("id", flat=True))
+            if not region_ids:
+                return dict.fromkeys(cell_ids, EmptyCell())
+            if region_ids != self._region_ids:
+                self._reset(region_ids)
+                cells = {}
+        # If another thread resets the cache during the query, the result must not enter it.
+        destination = self._cells
+        if missing_ids := cell_ids - cells.keys():
+            for cell_id, cell in load_cells(missing_ids).items():
+                destination.set_value(cell_id, cell)
+                cells[cell_id] = cell
+        return cells
+
+
+@cache
+def get_cell_cache() -> CellCache:
+    return CellCache()
+
+
+def find_street_addresses(points: Sequence[HasCoordinates]) -> list[str | None]:
+    """Return the address of each point, or None where nothing imported is near."""
     cell_ids = [get_cell_id(point) for point in points]
-    cells = {cell_id: cell for cell_id in cell_ids if (cell := cache.get_value(cell_id))}
-    if missing_ids := set(cell_ids) - cells.keys():
-        for cell_id, cell in load_cells(missing_ids).items():
-            cache.set_value(cell_id, cell)
-            cells[cell_id] = cell
+    cells = get_cell_cache().get_cells(set(cell_ids))
     return [
         cells[cell_id].find_address(point) for cell_id, point in zip(cell_ids, points, strict=True)
     ]

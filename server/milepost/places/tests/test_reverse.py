@@ -4,7 +4,7 @@ from hypothesis import strategies as st
 
 from milepost.common.geometry import Point, compute_distance_km
 from milepost.places.gazetteer import describe_by_town, find_nearest_town, get_towns
-from milepost.places.reverse import find_street_addresses
+from milepost.places.reverse import find_street_addresses, get_cell_cache
 from milepost.places.tests.factories import build_house, build_street, import_records
 
 pytestmark = pytest.mark.django_db
@@ -70,14 +70,17 @@ def test_features_of_several_chunks_are_all_found(monkeypatch):
 
 def test_batch_fetches_all_missing_cells_in_one_query(django_assert_num_queries):
     import_records(LINDENWEG)
+    get_cell_cache.cache_clear()
 
-    with django_assert_num_queries(2):
+    with django_assert_num_queries(1):
         find_street_addresses([Point(52.0, 13 + index / 100) for index in range(20)])
 
 
 def test_cached_batch_only_checks_for_a_new_import(django_assert_num_queries):
     import_records(LINDENWEG)
     points = [Point(52.0, 13.05), Point(10.0, 10.0)]
+    # The second lookup detects the import, which discards the cells of the first.
+    find_street_addresses(points)
     find_street_addresses(points)
 
     with django_assert_num_queries(1):
