@@ -33,10 +33,16 @@ export function Screen({
   const isWide = useIsWide();
   const refreshControl = useRefreshControl(onRefresh);
   const hasTabBar = header.isTab && !isWide;
+  // The keyboard covers this inset, so the footer does not keep it while typing.
+  const bottomInset = hasTabBar ? 0 : insets.bottom;
   const column = [styles.column, { maxWidth }];
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
       <View
         style={[
           styles.fill,
@@ -44,7 +50,7 @@ export function Screen({
             paddingTop: insets.top,
             paddingLeft: insets.left,
             paddingRight: insets.right,
-            paddingBottom: hasTabBar ? 0 : insets.bottom,
+            paddingBottom: bottomInset,
           },
         ]}
       >

@@ -54,6 +54,7 @@ export function Sheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={isWide ? 0 : -insets.bottom}
         style={[styles.backdrop, isWide && styles.centered]}
       >
         <View

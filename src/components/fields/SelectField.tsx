@@ -1,7 +1,12 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import {
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  type TextStyle,
+} from 'react-native';
 import { fonts, useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -21,30 +26,27 @@ export interface SelectFieldProps<Value extends string> extends FieldProps {
   disabled?: boolean;
 }
 
-export function SelectField<Value extends string>({
+type OptionPickerProps<Value extends string> = Pick<
+  SelectFieldProps<Value>,
+  'label' | 'options' | 'value' | 'onChange' | 'disabled'
+> & { style?: StyleProp<TextStyle> };
+
+function OptionPicker<Value extends string>({
+  label,
   options,
   value,
   onChange,
   disabled,
-  ...field
-}: SelectFieldProps<Value>) {
-  const { t } = useTranslation();
+  style,
+}: OptionPickerProps<Value>) {
   const { colors } = useTheme();
-  const [isOpen, setIsOpen] = useState(false);
-  const closeSheet = () => setIsOpen(false);
-  const valueLabel =
-    options.find(option => option.value === value)?.label ?? value;
-  const isSearchable = options.length > MAX_PICKER_OPTIONS;
-  // The system's picker is a wheel on iOS. Elsewhere it is a menu, laid invisibly over the field.
-  const usesSheet = isSearchable || Platform.OS === 'ios';
-
-  const picker = !isSearchable && (
+  return (
     <Picker
-      accessibilityLabel={field.label}
+      accessibilityLabel={label}
       enabled={!disabled}
       selectedValue={value}
       onValueChange={newValue => onChange(newValue)}
-      style={usesSheet ? undefined : styles.overlay}
+      style={style}
       itemStyle={{ color: colors.text, fontFamily: fonts.regular }}
     >
       {options.map(option => (
@@ -56,6 +58,48 @@ export function SelectField<Value extends string>({
       ))}
     </Picker>
   );
+}
+
+/** The wheel reports every option that it stops at, so the value changes only on Done. */
+function WheelSheet<Value extends string>({
+  value,
+  onChange,
+  onClose,
+  ...picker
+}: OptionPickerProps<Value> & { onClose(): void }) {
+  const { t } = useTranslation();
+  const [draftValue, setDraftValue] = useState(value);
+  function applyValue() {
+    onClose();
+    if (draftValue !== value) {
+      onChange(draftValue);
+    }
+  }
+  return (
+    <Sheet
+      title={picker.label}
+      onClose={onClose}
+      footer={<Button label={t('actions.done')} onPress={applyValue} />}
+    >
+      <OptionPicker {...picker} value={draftValue} onChange={setDraftValue} />
+    </Sheet>
+  );
+}
+
+export function SelectField<Value extends string>({
+  options,
+  value,
+  onChange,
+  disabled,
+  ...field
+}: SelectFieldProps<Value>) {
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = () => setIsOpen(false);
+  const valueLabel =
+    options.find(option => option.value === value)?.label ?? value;
+  const isSearchable = options.length > MAX_PICKER_OPTIONS;
+  // The system's picker is a wheel on iOS. Elsewhere it is a menu, laid invisibly over the field.
+  const usesSheet = isSearchable || Platform.OS === 'ios';
 
   return (
     <>
@@ -77,7 +121,14 @@ export function SelectField<Value extends string>({
             style={styles.trigger}
           />
         ) : (
-          picker
+          <OptionPicker
+            label={field.label}
+            options={options}
+            value={value}
+            onChange={onChange}
+            disabled={disabled}
+            style={styles.overlay}
+          />
         )}
       </FieldFrame>
       {isOpen && isSearchable && (
@@ -89,14 +140,14 @@ export function SelectField<Value extends string>({
           onClose={closeSheet}
         />
       )}
-      {isOpen && picker && (
-        <Sheet
-          title={field.label}
+      {isOpen && !isSearchable && (
+        <WheelSheet
+          label={field.label}
+          options={options}
+          value={value}
+          onChange={onChange}
           onClose={closeSheet}
-          footer={<Button label={t('actions.done')} onPress={closeSheet} />}
-        >
-          {picker}
-        </Sheet>
+        />
       )}
     </>
   );

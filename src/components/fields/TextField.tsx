@@ -41,6 +41,10 @@ export function TextField({
           autoCapitalize: 'none',
           autoCorrect: false,
         })}
+        // The keyboard stays open while the focus moves to the next field.
+        submitBehavior={
+          inputProps.enterKeyHint === 'next' ? 'submit' : undefined
+        }
         {...inputProps}
       />
       {unit && (

@@ -16,7 +16,7 @@ export const auth = {
   forgot: {
     link: 'Forgot password?',
     title: 'Reset password',
-    subtitle: 'Enter your address, and we’ll e-mail you a code.',
+    subtitle: 'We’ll e-mail you a code.',
     submit: 'Send code',
   },
   reset: {

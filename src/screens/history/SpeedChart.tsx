@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 import { Text } from '../../components';
-import { spacing, typeScale, useTheme } from '../../theme';
+import { createStyles, spacing, typeScale, useTheme } from '../../theme';
 import { useFormat } from '../../utils/format';
 import { getSpeedProfile, type PlaybackTrack } from './playbackTrack';
 
@@ -25,6 +25,7 @@ export const SpeedChart = memo(function SpeedChart({
   const { t } = useTranslation();
   const format = useFormat();
   const { colors } = useTheme();
+  const styles = useStyles();
   const speeds = getSpeedProfile(track, SAMPLE_COUNT);
   const topSpeed = Math.max(...speeds, speedLimitKmh ?? 1);
   const plotHeight = HEIGHT - STROKE_WIDTH - LIMIT_LABEL_HEIGHT / 2;
@@ -37,31 +38,6 @@ export const SpeedChart = memo(function SpeedChart({
 
   return (
     <View aria-hidden style={styles.chart}>
-      {speedLimitKmh !== undefined && (
-        <View
-          style={[
-            styles.limit,
-            { top: getY(speedLimitKmh) - LIMIT_LABEL_HEIGHT / 2 },
-          ]}
-        >
-          <View style={styles.limitLine}>
-            <Svg width="100%" height={2}>
-              <Line
-                x2="100%"
-                y1={1}
-                y2={1}
-                stroke={colors.overspeed}
-                strokeDasharray="3 4"
-              />
-            </Svg>
-          </View>
-          <Text size="caption" color="overspeed" maxFontSizeMultiplier={1.2}>
-            {t('history.playback.limit', {
-              speed: format.speed.format(speedLimitKmh).value,
-            })}
-          </Text>
-        </View>
-      )}
       <Svg
         width="100%"
         height={HEIGHT}
@@ -82,11 +58,41 @@ export const SpeedChart = memo(function SpeedChart({
           vectorEffect="non-scaling-stroke"
         />
       </Svg>
+      {speedLimitKmh !== undefined && (
+        <View
+          style={[
+            styles.limit,
+            { top: getY(speedLimitKmh) - LIMIT_LABEL_HEIGHT / 2 },
+          ]}
+        >
+          <View style={styles.limitLine}>
+            <Svg width="100%" height={2}>
+              <Line
+                x2="100%"
+                y1={1}
+                y2={1}
+                stroke={colors.overspeed}
+                strokeDasharray="3 4"
+              />
+            </Svg>
+          </View>
+          <Text
+            size="caption"
+            color="overspeed"
+            maxFontSizeMultiplier={1.2}
+            style={styles.limitLabel}
+          >
+            {t('history.playback.limit', {
+              speed: format.speed.format(speedLimitKmh).value,
+            })}
+          </Text>
+        </View>
+      )}
     </View>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(colors => ({
   chart: { pointerEvents: 'none' },
   limit: {
     position: 'absolute',
@@ -94,7 +100,12 @@ const styles = StyleSheet.create({
     right: 0,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
   },
   limitLine: { flex: 1 },
-});
+  // The speed line can pass behind the label.
+  limitLabel: {
+    paddingLeft: spacing.xs,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.background,
+  },
+}));

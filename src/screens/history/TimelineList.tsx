@@ -1,4 +1,4 @@
-import { memo, useEffect, useEffectEvent, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, type FlatList } from 'react-native';
 import { Heading } from '../../components';
 import { SheetFlatList } from '../../components/map';
@@ -25,15 +25,12 @@ export const TimelineList = memo(function TimelineList({
   const listRef = useRef<FlatList<TimelineEntry>>(null);
 
   // A stop can be selected on the map, far from the visible rows.
-  const revealSelection = useEffectEvent(() => {
-    const index = entries.findIndex(({ id }) => id === selectedId);
-    if (index >= 0) {
-      listRef.current?.scrollToIndex({ index });
-    }
-  });
+  const selectedIndex = entries.findIndex(({ id }) => id === selectedId);
   useEffect(() => {
-    revealSelection();
-  }, [selectedId]);
+    if (selectedIndex >= 0) {
+      listRef.current?.scrollToIndex({ index: selectedIndex });
+    }
+  }, [selectedIndex]);
 
   /** An entry that began before the range is listed under its first day. */
   function getListedDate(entry: TimelineEntry): string {

@@ -65,7 +65,7 @@ export function NewTicketScreen() {
         name="subject"
         label={t('support.form.subject')}
         placeholder={t('support.form.subjectPlaceholder')}
-        returnKeyType="next"
+        enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('message')}
       />
       <FormTextField

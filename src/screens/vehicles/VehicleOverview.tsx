@@ -92,6 +92,9 @@ function SettingsCard({ vehicle }: { vehicle: Vehicle }) {
 export function VehicleOverview({ vehicle }: { vehicle: Vehicle }) {
   const format = useFormat();
   const isOffline = vehicle.state === 'offline';
+  // A phone has no ignition signal, so it reports "off" while it moves.
+  const isIgnitionUnknown =
+    isOffline || (vehicle.state === 'moving' && !vehicle.ignition);
   const ignition = t(
     vehicle.ignition ? 'vehicles.detail.on' : 'vehicles.detail.off',
   );
@@ -111,7 +114,7 @@ export function VehicleOverview({ vehicle }: { vehicle: Vehicle }) {
           },
           {
             label: t('vehicles.detail.ignition'),
-            value: isOffline ? NO_VALUE : ignition,
+            value: isIgnitionUnknown ? NO_VALUE : ignition,
           },
         ]}
       />
