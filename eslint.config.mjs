@@ -38,7 +38,8 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.js'],
+    // A jest.mock factory cannot use an import.
+    files: ['**/*.js', ...TEST_FILES],
     languageOptions: {
       globals: { ...globals.node, ...globals.jest, __DEV__: 'readonly' },
     },
