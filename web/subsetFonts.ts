@@ -19,7 +19,7 @@ function listTextCharacters(): string {
 }
 
 /** An icon is kept if its name occurs in quotes in a source file. */
-function listIconCharacters(sourceDirectory: string): string {
+function listUsedIcons(sourceDirectory: string): [string, number][] {
   const source = readdirSync(sourceDirectory, {
     recursive: true,
     encoding: 'utf8',
@@ -28,19 +28,29 @@ function listIconCharacters(sourceDirectory: string): string {
     .map(fileName => readFileSync(path.join(sourceDirectory, fileName), 'utf8'))
     .join('\n');
   const quotedWords = new Set(source.match(/(?<=['"])[a-z0-9-]+(?=['"])/g));
-  return Object.entries(iconCodePoints)
-    .filter(([name]) => quotedWords.has(name))
+  return Object.entries(iconCodePoints).filter(([name]) =>
+    quotedWords.has(name),
+  );
+}
+
+function listIconCharacters(sourceDirectory: string): string {
+  return listUsedIcons(sourceDirectory)
     .map(([, codePoint]) => String.fromCodePoint(codePoint))
     .join('');
 }
 
-/** Removes unused glyphs from the built fonts, which would otherwise double the first load. */
+/** Removes unused glyphs from the fonts and the icon name map, to keep the first load small. */
 export function subsetFonts(sourceDirectory: string): Plugin {
   return {
     name: 'subset-fonts',
     enforce: 'pre',
     apply: 'build',
     async load(id) {
+      if (id.endsWith('FontAwesome6_solid.json')) {
+        return JSON.stringify(
+          Object.fromEntries(listUsedIcons(sourceDirectory)),
+        );
+      }
       if (!id.endsWith('.ttf')) {
         return null;
       }
