@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any, ClassVar, TypeVar
 
 import msgspec
@@ -8,6 +9,11 @@ from milepost.common.geometry import Point
 
 SetT = TypeVar("SetT")
 GetT = TypeVar("GetT")
+
+
+@cache
+def get_decoder(value_type: Any) -> msgspec.msgpack.Decoder[Any]:
+    return msgspec.msgpack.Decoder(value_type)
 
 
 class EncryptedField(models.Field[SetT, GetT]):
@@ -29,7 +35,7 @@ class EncryptedField(models.Field[SetT, GetT]):
     def from_db_value(self, value: bytes | None, expression: Any, connection: Any) -> Any:
         if value is None:
             return None
-        return msgspec.msgpack.decode(decrypt_bytes(value), type=self.value_type)
+        return get_decoder(self.value_type).decode(decrypt_bytes(value))
 
 
 class EncryptedTextField(EncryptedField[SetT, GetT]):

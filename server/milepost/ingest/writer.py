@@ -21,6 +21,8 @@ logger = logging.getLogger(__name__)
 MAX_QUEUED_REQUESTS = 1_000
 MAX_MESSAGES_PER_COMMIT = 2_000
 COMMIT_TIMEOUT_SECONDS = 10
+# A commit's fixed cost equals that of about 40 fixes, so concurrent requests wait to share one.
+SHARED_COMMIT_INTERVAL_SECONDS = 0.025
 
 QueuedRequest = tuple[IngestRequest, Future[IngestOutcome]]
 
@@ -59,9 +61,12 @@ class Writer:
     def run(self) -> None:
         while self.is_running:
             queued = self.dequeue_requests()
-            self.commit_deadline = time.monotonic() + COMMIT_TIMEOUT_SECONDS
+            start_time = time.monotonic()
+            self.commit_deadline = start_time + COMMIT_TIMEOUT_SECONDS
             self.commit_requests(queued)
             self.commit_deadline = math.inf
+            if len(queued) > 1:
+                time.sleep(max(0, start_time + SHARED_COMMIT_INTERVAL_SECONDS - time.monotonic()))
         connection.close()
 
     def dequeue_requests(self) -> list[QueuedRequest]:

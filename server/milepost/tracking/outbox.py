@@ -20,6 +20,11 @@ def get_shard(fleet_id: UUID) -> int:
     return fleet_id.int % SHARD_COUNT
 
 
+def has_pending_entries(shard: int) -> bool:
+    # The order selects the index. `exists` would scan the rows deleted since the last vacuum.
+    return OutboxEntry.objects.filter(shard=shard).order_by("id").values("id").first() is not None
+
+
 def claim_entries(shard: int) -> list[OutboxEntry]:
     """Delete and return the oldest entries of each fleet. The caller holds the shard's lock."""
     running_total = Window(Sum("fix_count"), partition_by="fleet_id", order_by="id")
