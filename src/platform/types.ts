@@ -52,6 +52,15 @@ export interface DateTimeInputProps {
   onChange(value: string): void;
 }
 
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** True by default. */
+  isDestructive?: boolean;
+}
+
 /** Everything that differs between the phone, the browser and tests. */
 export interface Platform {
   server: {
@@ -82,5 +91,11 @@ export interface Platform {
   getCurrentPosition(): Promise<GeolocationResult>;
   /** Calls `listener` when the device joins or leaves a network. */
   subscribeToNetworkChanges(listener: () => void): Unsubscribe;
+  /** In a browser, calls `listener` when another tab writes to either storage. */
+  subscribeToStorageChanges?(listener: () => void): Unsubscribe;
+  /** In a browser, loads the page again. */
+  reloadApp?(): void;
+  /** On iOS, replaces the confirmation sheet, which cannot open while another sheet closes. */
+  showConfirmation?(confirmation: Confirmation): Promise<boolean>;
   reportError(error: unknown): void;
 }

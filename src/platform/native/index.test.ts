@@ -1,6 +1,8 @@
 import Geolocation from '@react-native-community/geolocation';
 import NetInfo from '@react-native-community/netinfo';
 import * as Sentry from '@sentry/react-native';
+import { Appearance } from 'react-native';
+import { usePreferences } from '../../store/preferences';
 import { createNativePlatform } from '.';
 
 jest.mock('@react-native-clipboard/clipboard', () =>
@@ -72,4 +74,13 @@ test('reports a denied location permission', async () => {
   expect(await createNativePlatform({}).getCurrentPosition()).toEqual({
     status: 'denied',
   });
+});
+
+test('the system’s controls follow the chosen theme', () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  createNativePlatform({});
+
+  usePreferences.setState({ theme: 'dark' });
+
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
 });

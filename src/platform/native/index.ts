@@ -2,6 +2,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import Geolocation from '@react-native-community/geolocation';
 import NetInfo from '@react-native-community/netinfo';
 import * as Sentry from '@sentry/react-native';
+import { Appearance, Platform as OperatingSystem } from 'react-native';
 import {
   getCurrencies,
   getLocales,
@@ -11,10 +12,12 @@ import {
 import { parseServerUrl } from '../../api/serverUrl';
 import { networkTransport } from '../../api/transport';
 import { createSocketPushGateway } from '../../notifications/socketPushGateway';
+import { usePreferences } from '../../store/preferences';
 import { PRIVATE_SENTRY_OPTIONS } from '../crashReports';
 import { readPosition } from '../geolocation';
 import type { GetBasemapStyle } from '../map';
 import type { Platform } from '../types';
+import { showConfirmationAlert } from './confirmation';
 import { DateTimeInput } from './DateTimeInput';
 import { nativeFiles } from './files';
 import { createNativeMapSurface } from './map';
@@ -47,6 +50,12 @@ export function createNativePlatform({
     authorizationLevel: 'whenInUse',
     enableBackgroundLocationUpdates: false,
   });
+  // The system's pickers, alerts and navigation bar follow the theme that the user chose.
+  usePreferences.subscribe(({ theme }, previous) => {
+    if (theme !== previous.theme) {
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+    }
+  });
 
   return {
     server: {
@@ -75,6 +84,7 @@ export function createNativePlatform({
     getCurrentPosition: () => readPosition(Geolocation),
     subscribeToNetworkChanges: listener =>
       NetInfo.addEventListener(() => listener()),
+    showConfirmation: OperatingSystem.select({ ios: showConfirmationAlert }),
     reportError: error => void Sentry.captureException(error),
   };
 }

@@ -44,6 +44,11 @@ export function createWebPlatform({
         window.removeEventListener('offline', listener);
       };
     },
+    subscribeToStorageChanges(listener) {
+      window.addEventListener('storage', listener);
+      return () => window.removeEventListener('storage', listener);
+    },
+    reloadApp: () => window.location.reload(),
     reportError: startCrashReporter(sentryDsn),
   };
 }

@@ -17,6 +17,8 @@ export function MapboxMarker({
         coordinate={toPosition(coordinate)}
         isSelected={isRaised}
         allowOverlap
+        // A label or a ring must not block the map, or a draggable marker beneath it.
+        pointerEvents="box-none"
       >
         <>{children}</>
       </MarkerView>
