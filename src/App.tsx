@@ -7,9 +7,10 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { reloadEdits } from './api/offlineQueue';
 import { queryClient } from './api/queryClient';
 import { monitorReachability } from './api/reachability';
-import { restoreSession } from './api/session';
+import { followStoredSession, restoreSession } from './api/session';
 import { ConfirmationHost, ErrorBoundary, ToastHost } from './components';
 import { Navigation } from './navigation/Navigation';
 import { installPlatform, type Platform } from './platform';
@@ -38,6 +39,14 @@ function Content({ platform }: { platform: Platform }) {
     () => (loading.isDone ? monitorReachability() : undefined),
     [loading.isDone],
   );
+
+  useEffect(() => {
+    if (loading.isDone) {
+      return platform.subscribeToStorageChanges?.(() =>
+        followStoredSession().then(reloadEdits),
+      );
+    }
+  }, [platform, loading.isDone]);
 
   if (loading.error) {
     throw loading.error;

@@ -59,7 +59,15 @@ async function sendWithToken<Data>(config: AxiosRequestConfig): Promise<Data> {
       ...config.headers,
       ...(token && { Authorization: `Bearer ${token}` }),
     };
-    return (await sendRequest<Data>({ ...config, headers })).data;
+    const { data } = await sendRequest<Data>({ ...config, headers });
+    const currentUserId = useSession.getState().userId;
+    // The caller would put the response into the new user's cache.
+    if (currentUserId !== null && currentUserId !== userId) {
+      throw new Error(
+        `Another user signed in during the request to ${config.url}.`,
+      );
+    }
+    return data;
   };
   try {
     return await send(userId && (await getAccessToken()));

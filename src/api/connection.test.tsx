@@ -74,6 +74,21 @@ test('notices by itself that the server is back', async () => {
   expect(screen.queryByText(/^Offline –/)).toBeNull();
 });
 
+test('comes back online when a ping takes longer than its retry interval', async () => {
+  const { server, setOnline } = await openVehicleList();
+  await setOnline(false);
+  server.handle(
+    'get',
+    '/ping',
+    () => new Promise(resolve => setTimeout(resolve, 4_000)),
+  );
+
+  server.isReachable = true;
+  await advanceTime(7_000);
+
+  expect(screen.queryByText(/^Offline –/)).toBeNull();
+});
+
 test('a timeout offers a retry that loads the data', async () => {
   const server = createServer();
   server.handle('get', '/vehicles', () =>

@@ -7,7 +7,7 @@ import {
 import { version } from '../../package.json';
 import { getUserStorage } from '../store/userStorage';
 
-const CACHE_KEY = 'cache';
+export const CACHE_KEY = 'cache';
 const PERSIST_INTERVAL_MS = 2_000;
 
 /** Spread into a query's options to keep its data on the device, for use offline. */

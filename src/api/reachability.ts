@@ -7,6 +7,7 @@ const RETRY_INTERVAL_MS = 3_000;
 const PING_TIMEOUT_MS = 5_000;
 
 let latestCheckId = 0;
+let appliedCheckId = 0;
 
 /** Pings the server. "Online" means that it answers, whatever the device's network claims. */
 export async function checkReachability(): Promise<void> {
@@ -18,7 +19,9 @@ export async function checkReachability(): Promise<void> {
     response => response.status === 204,
     () => false,
   );
-  if (checkId === latestCheckId) {
+  // On a slow link each ping is still pending when the next starts.
+  if (checkId > appliedCheckId) {
+    appliedCheckId = checkId;
     onlineManager.setOnline(isReachable);
   }
 }

@@ -17,8 +17,6 @@ export function useConnection(): void {
 
   useLivePositions();
 
-  useEffect(() => (isOnline ? openSocket() : undefined), [isOnline]);
-
   useEffect(() => {
     if (!isForeground) {
       return;
@@ -27,9 +25,14 @@ export function useConnection(): void {
     queryClient.invalidateQueries(undefined, { cancelRefetch: false });
     const { socket, isConnected: wasConnected } = useSocket.getState();
     if (!wasConnected) {
+      // Socket.IO ignores connect() during its reconnection delay, which disconnect() ends.
+      socket?.disconnect();
       socket?.connect();
     }
   }, [isForeground]);
+
+  // After the effect above, which would otherwise interrupt the first connection.
+  useEffect(() => (isOnline ? openSocket() : undefined), [isOnline]);
 
   useEffect(() => {
     const timer = setInterval(

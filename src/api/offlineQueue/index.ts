@@ -6,6 +6,11 @@ export type {
   ServiceRecord,
   WithEdit,
 } from './edits';
-export { discardEdit, useOfflineQueue, useUnsyncedEditCount } from './store';
+export {
+  discardEdit,
+  reloadEdits,
+  useOfflineQueue,
+  useUnsyncedEditCount,
+} from './store';
 export { submitEdit } from './sync';
 export { useOfflineSync } from './useOfflineSync';

@@ -50,8 +50,14 @@ export function discardEdit(discarded: Edit): void {
   );
 }
 
+/** Mirrors the signed-in user's storage again. */
+export function reloadEdits(): void {
+  const { userId } = useSession.getState();
+  useOfflineQueue.setState({ edits: userId ? readEdits(userId) : [] });
+}
+
 useSession.subscribe(({ userId }, previous) => {
   if (userId !== previous.userId) {
-    useOfflineQueue.setState({ edits: userId ? readEdits(userId) : [] });
+    reloadEdits();
   }
 });
