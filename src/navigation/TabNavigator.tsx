@@ -3,7 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { LiveMapScreen } from '../screens/liveMap/LiveMapScreen';
 import { useIsWide } from '../theme';
@@ -30,11 +30,19 @@ const VehiclesScreen = lazyScreen(
   'VehiclesScreen',
 );
 
-/** In a browser, an inactive tab would otherwise stay in the keyboard's tab order. */
 function TabScene({ children }: { children: ReactNode }) {
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const isFocused = useIsFocused();
+  // A link to another screen mounts a tab beneath it. The tab loads nothing until it is shown.
+  const [wasFocused, setWasFocused] = useState(isFocused);
+  if (isFocused && !wasFocused) {
+    setWasFocused(true);
+  }
+  // In a browser, an inactive tab would otherwise stay in the keyboard's tab order.
+  const isHidden = !isFocused && Platform.OS === 'web';
   return (
-    <View style={[styles.scene, isHidden && styles.hidden]}>{children}</View>
+    <View style={[styles.scene, isHidden && styles.hidden]}>
+      {wasFocused && children}
+    </View>
   );
 }
 

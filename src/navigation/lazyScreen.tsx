@@ -1,4 +1,6 @@
 import { type ComponentType, lazy, Suspense, useState } from 'react';
+import { getPlatform } from '../platform';
+import { ScreenUnavailable } from './ScreenUnavailable';
 
 const preloaders: (() => Promise<unknown>)[] = [];
 
@@ -14,7 +16,15 @@ export function lazyScreen<Name extends string, Props extends object>(
     return { default: loadedScreen };
   }
 
-  const SuspendingScreen = lazy(loadScreen);
+  const SuspendingScreen = lazy<ComponentType<Props>>(() =>
+    loadScreen().catch(error => {
+      // Only a browser downloads a screen. On a phone the failure is a bug.
+      if (!getPlatform().reloadApp) {
+        throw error;
+      }
+      return { default: ScreenUnavailable };
+    }),
+  );
   preloaders.push(loadScreen);
 
   return function LazyScreen(props) {

@@ -92,6 +92,30 @@ export const routeDefinitions = {
   ...offlineRoutes,
 };
 
+/** The tab beneath a route that a link opens. The default is Map. */
+export const routesByTab: Partial<Record<keyof TabParams, object>> = {
+  Vehicles: {
+    ...vehiclesRoutes,
+    ...trackersRoutes,
+    ...vehicleImportRoutes,
+    ...historyRoutes,
+    ...followRoutes,
+    ...maintenanceRoutes,
+    ...fuelRoutes,
+  },
+  Alerts: alertsRoutes,
+  More: {
+    FleetSettings: fleetsRoutes.FleetSettings,
+    ...membersRoutes,
+    ...accountRoutes,
+    ...settingsRoutes,
+    ...supportRoutes,
+    ...notificationsRoutes,
+    ...geofencesRoutes,
+    ...offlineRoutes,
+  },
+};
+
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's typing API
   namespace ReactNavigation {

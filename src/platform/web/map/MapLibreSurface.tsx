@@ -1,6 +1,5 @@
 /// <reference types="vite/client" />
-import { Map as MapLibreMap, setWorkerUrl, type LngLat } from 'maplibre-gl';
-import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
+import { Map as MapLibreMap, type LngLat } from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import {
   useEffect,
@@ -16,12 +15,13 @@ import {
   type GetBasemapStyle,
   type MapSurfaceProps,
 } from '../../map';
+import { configureWorker } from './configureWorker';
 import { IsStyleLoadedContext, MapLibreContext } from './MapLibreContext';
 import { MapLibreMarker, toCoordinate } from './MapLibreMarker';
 import { MapLibreOverlay } from './MapLibreOverlay';
 import './mapLibre.css';
 
-setWorkerUrl(workerUrl);
+configureWorker();
 
 const ELEMENTS = { Marker: MapLibreMarker, Overlay: MapLibreOverlay };
 
