@@ -5,6 +5,7 @@ import { defineConfig, type Plugin } from 'vite';
 import { subsetFonts } from './subsetFonts';
 
 const ROOT = path.resolve(__dirname, '..');
+const COMPONENTS_DIRECTORY = path.join(ROOT, 'src/components');
 const EXTENSIONS = ['.tsx', '.ts', '.jsx', '.mjs', '.js'];
 const RESOLVED_EXTENSIONS = [
   ...EXTENSIONS.map(extension => `.web${extension}`),
@@ -58,6 +59,13 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: path.join(ROOT, 'dist/web'),
     emptyOutDir: true,
-    rolldownOptions: { moduleTypes: MODULE_TYPES },
+    rolldownOptions: {
+      moduleTypes: MODULE_TYPES,
+      // The components' index files would otherwise put every form field in the entry script.
+      treeshake: {
+        moduleSideEffects: id =>
+          id.startsWith(COMPONENTS_DIRECTORY) ? false : undefined,
+      },
+    },
   },
 }));
