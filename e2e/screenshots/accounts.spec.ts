@@ -46,6 +46,11 @@ captureScreen('sign-in', {
   filled: findButton('Sign in'),
   isMain: true,
 });
+captureScreen('sign-in-invalid', {
+  account: null,
+  open: pressButton('Sign in'),
+  filled: findText('This is required.'),
+});
 captureScreen('sign-up', {
   account: null,
   path: 'sign-up',

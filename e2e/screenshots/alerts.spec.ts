@@ -25,13 +25,22 @@ test.describe('with the notification permission', () => {
     request: '/alerts',
     states: {
       loading: true,
-      empty: page => page.getByText('No alerts yet'),
       error: true,
       offline: true,
       member: true,
     },
     isMain: true,
   });
+});
+
+captureScreen('alerts-none', {
+  async account() {
+    const owner = await createAccount();
+    await createFleet(owner);
+    return owner;
+  },
+  path: 'alerts',
+  filled: page => page.getByText('No alerts yet'),
 });
 
 captureScreen('recent-alerts', {

@@ -40,3 +40,8 @@ captureScreen('unsynced-edits', {
   },
   filled: page => page.getByRole('button', { name: 'Correct' }),
 });
+
+captureScreen('unsynced-edits-none', {
+  path: 'unsynced-edits',
+  filled: page => page.getByText('Everything is synced'),
+});

@@ -47,3 +47,9 @@ captureScreen('reports-no-vehicles', {
   },
   filled: page => page.getByText('No vehicles yet'),
 });
+
+captureScreen('reports-vehicles', {
+  path: 'reports',
+  open: page => page.getByRole('button', { name: /^Vehicles:/ }).click(),
+  filled: page => page.getByRole('checkbox', { name: /Van 12/ }),
+});

@@ -104,9 +104,7 @@ export function ListRow({
       }
       {...props}
     >
-      <Text weight={isEmphasized ? 'semibold' : 'medium'} numberOfLines={2}>
-        {title}
-      </Text>
+      <Text weight={isEmphasized ? 'semibold' : 'medium'}>{title}</Text>
       {subtitle && (
         <Text size="caption" color="textMuted" numberOfLines={3}>
           {subtitle}
@@ -129,7 +127,12 @@ export function InfoRow({ label, value, icon, color, onPress }: InfoRowProps) {
   return (
     <Row
       leading={<ColorBar color={colors[color]} />}
-      trailing={<Icon name={icon} size={18} color={color} />}
+      trailing={
+        <>
+          <Icon name={icon} size={18} color={color} />
+          {onPress && <Icon name="chevron-right" size={12} />}
+        </>
+      }
       onPress={onPress}
     >
       <Text size="caption" color="textMuted">

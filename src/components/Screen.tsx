@@ -62,6 +62,7 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             tabIndex={0}
+            style={isWide && !!footer && styles.aboveFooter}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[column, styles.scrollContent]}
@@ -87,6 +88,8 @@ const useStyles = createStyles(colors => ({
     paddingHorizontal: spacing.md,
   },
   top: { paddingVertical: spacing.md },
+  // On a tall window, the footer follows the content instead of the window's bottom edge.
+  aboveFooter: { flexGrow: 0 },
   scrollContent: { flexGrow: 1, paddingBottom: spacing.lg },
   footer: {
     gap: spacing.sm,

@@ -6,15 +6,32 @@ import { findAccessibilityViolations } from '../../support/pages';
 const TRANSITION_MS = 400;
 const MAP_RENDER_MS = 1500;
 
+const SCRIPT_PATTERN = /\.js$/;
+const TILE_PATTERN = /\/basemap\//;
+
 // The live demo raises alerts at any time, and their toast would cover the screen.
 const HIDE_TOASTS_CSS =
   '[data-testid="toastAnimatedContainer"] { display: none !important; }';
 
-/** Also waits for a map's worker, which cannot load once the browser is offline. */
+async function listRequests(page: Page, urlPattern: RegExp) {
+  const requests = await page.requests();
+  return requests.filter(request => urlPattern.test(request.url()));
+}
+
+async function waitForResponses(page: Page, urlPattern: RegExp) {
+  for (const request of await listRequests(page, urlPattern)) {
+    await (await request.response())?.finished();
+  }
+}
+
+/** The map's code, worker and tiles load after the screen, and cannot once it is offline. */
 export async function waitForRendering(page: Page) {
+  await waitForResponses(page, SCRIPT_PATTERN);
   await page.waitForTimeout(TRANSITION_MS);
   if (await page.locator('canvas').first().isVisible()) {
-    await expect.poll(() => page.workers()).not.toEqual([]);
+    await expect
+      .poll(async () => (await listRequests(page, TILE_PATTERN)).length)
+      .toBeGreaterThan(0);
     await page.waitForTimeout(MAP_RENDER_MS);
   }
 }
@@ -23,6 +40,6 @@ export async function waitForRendering(page: Page) {
 export async function saveScreenshot(page: Page, filePath: string) {
   await page.addStyleTag({ content: HIDE_TOASTS_CSS });
   await waitForRendering(page);
-  await page.screenshot({ path: filePath });
   expect.soft(await findAccessibilityViolations(page), filePath).toEqual([]);
+  await page.screenshot({ path: filePath });
 }

@@ -64,12 +64,7 @@ export const VehicleRow = memo(function VehicleRow({
           {vehicle.name}
         </Text>
         {todayDistanceKm > 0 && (
-          <Text
-            size="caption"
-            color="textMuted"
-            numberOfLines={1}
-            style={styles.distance}
-          >
+          <Text size="caption" color="textMuted" numberOfLines={1}>
             {t('vehicles.distanceToday', {
               distance: format.distance.format(todayDistanceKm).text,
             })}
@@ -85,7 +80,12 @@ export const VehicleRow = memo(function VehicleRow({
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-end', gap: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
+  // Beside a long name, the distance moves to the next line.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 8,
+  },
   name: { flexShrink: 1 },
-  distance: { flexShrink: 0 },
 });

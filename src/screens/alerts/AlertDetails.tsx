@@ -70,7 +70,7 @@ function AlertFacts({ alert }: { alert: Alert }) {
       {address && (
         <InfoRow
           icon="location-dot"
-          color="geofenceEnter"
+          color="accentText"
           label={t(`alerts.detail.${isOffline ? 'lastLocation' : 'location'}`)}
           value={address}
         />

@@ -59,7 +59,7 @@ export function ServiceSheet({ vehicle, record, onClose }: ServiceSheetProps) {
       <InfoRow
         label={t('maintenance.service.odometer')}
         value={format.odometer.format(record.odometerKm).text}
-        icon="gauge-high"
+        icon="gauge"
         color="geofenceEnter"
       />
       {removeButton}

@@ -2,25 +2,33 @@ import { screen } from '@testing-library/react-native';
 import {
   buildMovingVehicle,
   createServer,
+  pressControl,
   renderApp,
 } from '../../../dev/testing';
 
-async function findIgnitionTile(fields) {
+async function openVehicle(fields) {
   const vehicle = buildMovingVehicle(fields);
   const server = createServer({ vehicles: [vehicle] });
-  server.handle('get', '/alerts', () => ({ results: [], next: null }));
   await renderApp({ server, path: `vehicles/${vehicle.id}` });
-  return (await screen.findByText('Ignition')).parent;
+  await screen.findByText('Ignition');
 }
 
 test('shows the ignition of a parked vehicle as off', async () => {
-  const tile = await findIgnitionTile({ state: 'parked', ignition: false });
+  await openVehicle({ state: 'parked', ignition: false });
 
-  expect(tile).toHaveTextContent('IgnitionOff');
+  expect(screen.getByText('Off')).toBeOnTheScreen();
 });
 
 test('shows no ignition state for a vehicle that moves without that signal', async () => {
-  const tile = await findIgnitionTile({ state: 'moving', ignition: false });
+  await openVehicle({ state: 'moving', ignition: false });
 
-  expect(tile).toHaveTextContent('Ignition—');
+  expect(screen.queryByText(/^(On|Off)$/)).toBeNull();
+});
+
+test('an owner opens the form from the speed limit', async () => {
+  await openVehicle();
+
+  await pressControl(/Speed limit/);
+
+  expect(await screen.findByText('Edit vehicle')).toBeOnTheScreen();
 });

@@ -51,15 +51,21 @@ function SettingsCard({ vehicle }: { vehicle: Vehicle }) {
   const isOwner = useIsOwner();
   const { icon, context } = getFuelTerms(vehicle, format);
   const params = { vehicleId: vehicle.id };
+  const editLink = isOwner && {
+    hasChevron: true,
+    onPress: () => navigation.navigate('EditVehicle', params),
+  };
   return (
     <Card title={t('vehicles.detail.settingsTitle')}>
       <ListRow
+        {...editLink}
         icon="gauge-high"
         iconColor="overspeed"
         title={t('vehicles.form.speedLimit')}
         subtitle={format.speed.format(vehicle.speedLimitKmh).text}
       />
       <ListRow
+        {...editLink}
         icon="key"
         iconColor="unauthorizedUse"
         title={t('vehicles.form.schedule')}
