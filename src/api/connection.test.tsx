@@ -41,6 +41,21 @@ test('a position event older than the list is ignored', async () => {
   expect(screen.getByText('50 km/h')).toBeOnTheScreen();
 });
 
+test('a change event restarts a first fetch that is still pending', async () => {
+  const server = createServer();
+  server.handle('get', '/vehicles', () => new Promise(() => {}));
+  await renderApp({ server, path: 'vehicles' });
+  await advanceTime(1_000);
+  server.handle('get', '/vehicles', () => ({
+    results: [buildMovingVehicle()],
+    next: null,
+  }));
+
+  await act(async () => server.emit('change', { resource: 'vehicles' }));
+
+  expect(await screen.findByText('Van 1')).toBeOnTheScreen();
+});
+
 test('polls every 30 s while the socket is down', async () => {
   const { server } = await openVehicleList();
   await act(async () => server.emit('disconnect'));

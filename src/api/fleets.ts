@@ -2,7 +2,12 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { updatePreferences } from '../store/preferences';
 import { useSession } from '../store/session';
 import { api, fetchAllPages } from './client';
-import { PERSISTED_QUERY, queryClient, refetchResources } from './queryClient';
+import {
+  PERSISTED_QUERY,
+  queryClient,
+  refetchQueries,
+  refetchResources,
+} from './queryClient';
 import type { Fleet, Schemas } from './types';
 
 export function useFleets() {
@@ -37,7 +42,7 @@ export function useUpdateFleet(fleetId: string) {
     mutationFn: (body: Schemas['FleetRequest']) =>
       api.patch('/fleets/{fleetId}', { path: { fleetId }, body }),
     // The time zone and unit affect the days and texts of most resources.
-    onSuccess: () => queryClient.invalidateQueries(),
+    onSuccess: () => refetchQueries(),
   });
 }
 

@@ -1,7 +1,7 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useFleet } from '../store/account';
 import { api } from './client';
-import { PERSISTED_QUERY, queryClient } from './queryClient';
+import { PERSISTED_QUERY, queryClient, refetchQueries } from './queryClient';
 import type { Schemas } from './types';
 
 export type Geofence = Schemas['Geofence'];
@@ -23,7 +23,7 @@ function updateCache(
 ): void {
   const { queryKey } = getGeofencesQuery(fleetId);
   queryClient.setQueryData(queryKey, cached => cached && update(cached));
-  queryClient.invalidateQueries({ queryKey });
+  refetchQueries(queryKey);
 }
 
 /** The open fleet's geofences, by name. */

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -63,11 +63,17 @@ export function deleteUserCache(userId: string): void {
   getUserStorage(userId).removeItem(CACHE_KEY);
 }
 
+/** Refetches every query whose key starts with `queryKey`. The default is all of them. */
+export async function refetchQueries(queryKey: QueryKey = []): Promise<void> {
+  // invalidateQueries does not restart a first fetch, whose response may predate the change.
+  await queryClient.cancelQueries({
+    queryKey,
+    predicate: query => query.state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 /** Refetches every query whose key starts with one of `resources`. */
 export async function refetchResources(...resources: string[]): Promise<void> {
-  await Promise.all(
-    resources.map(resource =>
-      queryClient.invalidateQueries({ queryKey: [resource] }),
-    ),
-  );
+  await Promise.all(resources.map(resource => refetchQueries([resource])));
 }

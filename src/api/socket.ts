@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 import { getPlatform, type Unsubscribe } from '../platform';
-import { queryClient, refetchResources } from './queryClient';
+import { refetchQueries, refetchResources } from './queryClient';
 import { checkReachability } from './reachability';
 import { getServerUrl } from './serverUrl';
 import { getAccessToken, refreshAccessToken } from './session';
@@ -45,11 +45,11 @@ export function openSocket(): Unsubscribe {
     retryDelayMs = MIN_RETRY_DELAY_MS;
     useSocket.setState({ isConnected: true });
     // Events are not replayed, so anything may have changed since the last fetch.
-    queryClient.invalidateQueries();
+    refetchQueries();
   });
   socket.on('disconnect', handleConnectionLoss);
   socket.on('connect_error', handleConnectionLoss);
-  socket.on('access', () => queryClient.invalidateQueries());
+  socket.on('access', () => refetchQueries());
   socket.on('change', ({ resource }: { resource: string }) =>
     refetchResources(resource),
   );

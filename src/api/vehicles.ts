@@ -2,7 +2,7 @@ import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useFleet } from '../store/account';
 import { api } from './client';
-import { PERSISTED_QUERY, queryClient } from './queryClient';
+import { PERSISTED_QUERY, queryClient, refetchQueries } from './queryClient';
 import type { Schemas, Vehicle } from './types';
 
 export type VehicleSettings = Omit<Schemas['NewVehicleRequest'], 'fleetId'>;
@@ -42,7 +42,7 @@ function replaceCachedVehicle(
         ...replacements,
       ]),
   );
-  queryClient.invalidateQueries({ queryKey });
+  refetchQueries(queryKey);
 }
 
 /** The open fleet's vehicles by name, with live positions. A hidden screen can unsubscribe. */
