@@ -2,26 +2,22 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { create } from 'zustand';
+import { type Confirmation, getPlatform } from '../platform';
 import { spacing } from '../theme';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-interface Confirmation {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  /** True by default. */
-  isDestructive?: boolean;
-}
-
 const usePendingConfirmation = create<
   (Confirmation & { resolve(isConfirmed: boolean): void }) | null
 >(() => null);
 
-/** Asks before an action. Close any other sheet first: iOS presents one at a time. */
+/** Asks before an action. */
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {
+  const { showConfirmation } = getPlatform();
+  if (showConfirmation) {
+    return showConfirmation(confirmation);
+  }
   usePendingConfirmation.getState()?.resolve(false);
   return new Promise(resolve =>
     usePendingConfirmation.setState({ ...confirmation, resolve }, true),

@@ -31,6 +31,7 @@ import { LocationRow } from '../vehicles/VehicleOverview';
 import type { FollowRoutes } from './routes';
 
 const SHEET_HEIGHT = 216;
+const ERROR_SHEET_HEIGHT = 320;
 
 export function FollowScreen({ route }: ScreenProps<FollowRoutes, 'Follow'>) {
   const { t } = useTranslation();
@@ -50,7 +51,7 @@ export function FollowScreen({ route }: ScreenProps<FollowRoutes, 'Follow'>) {
 
   return (
     <MapScreenLayout
-      sheetHeight={SHEET_HEIGHT}
+      sheetHeight={!vehicle && query.error ? ERROR_SHEET_HEIGHT : SHEET_HEIGHT}
       map={
         <MapView
           ref={mapRef}

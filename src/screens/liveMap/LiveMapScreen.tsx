@@ -42,14 +42,8 @@ export function LiveMapScreen() {
   const fleetId = useFleet().id;
   usePageTitle(t('tabs.Map'));
 
-  // A link to another screen mounts this one beneath it. The map waits until it is shown.
-  const isFocused = useIsFocused();
-  const [wasFocused, setWasFocused] = useState(isFocused);
-  if (isFocused && !wasFocused) {
-    setWasFocused(true);
-  }
   // Another fleet starts with its own camera, filters and selection.
-  return wasFocused && <FleetMap key={fleetId} />;
+  return <FleetMap key={fleetId} />;
 }
 
 function FleetMap() {

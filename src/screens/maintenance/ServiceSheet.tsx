@@ -30,7 +30,7 @@ export function ServiceSheet({ vehicle, record, onClose }: ServiceSheetProps) {
         deletedMessage: t('maintenance.service.deleted'),
       },
     );
-  // The sheet closes first, because iOS cannot present the confirmation above it.
+  // The sheet closes first, so that the confirmation does not stack on it.
   const removeButton = (
     <RemoveButton
       edit={edit}
