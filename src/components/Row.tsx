@@ -127,12 +127,7 @@ export function InfoRow({ label, value, icon, color, onPress }: InfoRowProps) {
   return (
     <Row
       leading={<ColorBar color={colors[color]} />}
-      trailing={
-        <>
-          <Icon name={icon} size={18} color={color} />
-          {onPress && <Icon name="chevron-right" size={12} />}
-        </>
-      }
+      trailing={<Icon name={icon} size={18} color={color} />}
       onPress={onPress}
     >
       <Text size="caption" color="textMuted">

@@ -14,7 +14,7 @@ interface TitleRowProps {
   children?: ReactNode;
 }
 
-/** The title of a screen or a panel. A long name is shortened, and the controls keep their size. */
+/** The title of a screen or a panel. A long name wraps once, and the controls keep their size. */
 export function TitleRow({
   title,
   subtitle,
@@ -31,7 +31,7 @@ export function TitleRow({
         <Heading
           level={level}
           size={isLarge ? 'title' : 'subtitle'}
-          numberOfLines={1}
+          numberOfLines={2}
         >
           {title}
         </Heading>
