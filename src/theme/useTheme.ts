@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 import { usePreferences } from '../store/preferences';
 import { type Colors, darkColors, lightColors } from './colors';
 import { sizes } from './metrics';
@@ -13,8 +14,15 @@ const themes: Record<Theme['scheme'], Theme> = {
   dark: { scheme: 'dark', colors: darkColors },
 };
 
+// In a browser, useColorScheme reads the media query on every render, and Chromium
+// fires no change event for a change that such a read has already seen.
+const useIsSystemDark = create(() => Appearance.getColorScheme() === 'dark');
+Appearance.addChangeListener(({ colorScheme }) =>
+  useIsSystemDark.setState(colorScheme === 'dark', true),
+);
+
 export function useTheme(): Theme {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemScheme = useIsSystemDark() ? 'dark' : 'light';
   const preference = usePreferences(state => state.theme);
   return themes[preference === 'system' ? systemScheme : preference];
 }

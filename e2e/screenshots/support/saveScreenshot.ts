@@ -6,32 +6,23 @@ import { findAccessibilityViolations } from '../../support/pages';
 const TRANSITION_MS = 400;
 const MAP_RENDER_MS = 1500;
 
-const SCRIPT_PATTERN = /\.js$/;
+const MAP_CODE_PATTERN = /\/MapLibreSurface-/;
 const TILE_PATTERN = /\/basemap\//;
 
 // The live demo raises alerts at any time, and their toast would cover the screen.
 const HIDE_TOASTS_CSS =
   '[data-testid="toastAnimatedContainer"] { display: none !important; }';
 
-async function listRequests(page: Page, urlPattern: RegExp) {
+async function hasRequested(page: Page, urlPattern: RegExp) {
   const requests = await page.requests();
-  return requests.filter(request => urlPattern.test(request.url()));
+  return requests.some(request => urlPattern.test(request.url()));
 }
 
-async function waitForResponses(page: Page, urlPattern: RegExp) {
-  for (const request of await listRequests(page, urlPattern)) {
-    await (await request.response())?.finished();
-  }
-}
-
-/** The map's code, worker and tiles load after the screen, and cannot once it is offline. */
+/** A map's code, worker and tiles load after the screen, and cannot once it is offline. */
 export async function waitForRendering(page: Page) {
-  await waitForResponses(page, SCRIPT_PATTERN);
   await page.waitForTimeout(TRANSITION_MS);
-  if (await page.locator('canvas').first().isVisible()) {
-    await expect
-      .poll(async () => (await listRequests(page, TILE_PATTERN)).length)
-      .toBeGreaterThan(0);
+  if (await hasRequested(page, MAP_CODE_PATTERN)) {
+    await expect.poll(() => hasRequested(page, TILE_PATTERN)).toBe(true);
     await page.waitForTimeout(MAP_RENDER_MS);
   }
 }
