@@ -30,6 +30,7 @@ function withLongNames(path: string) {
       );
       return owner;
     },
+    path: 'vehicles',
     open: (page: Page) => page.goto(`./${path.replace(':id', vehicleId)}`),
     filled: (page: Page) => page.getByText(/Refrigerated/),
   };

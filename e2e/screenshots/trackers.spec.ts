@@ -19,6 +19,7 @@ function withNewVehicle(query?: string) {
       }
       return owner;
     },
+    path: 'vehicles',
     open: (page: Page) => page.goto(`vehicles/${vehicleId}/tracker`),
   };
 }

@@ -81,7 +81,11 @@ function WheelSheet<Value extends string>({
       onClose={onClose}
       footer={<Button label={t('actions.done')} onPress={applyValue} />}
     >
-      <OptionPicker {...picker} value={draftValue} onChange={setDraftValue} />
+      <OptionPicker<Value>
+        {...picker}
+        value={draftValue}
+        onChange={setDraftValue}
+      />
     </Sheet>
   );
 }

@@ -42,8 +42,8 @@ export function SettingsScreen() {
       </Card>
       <UnitSettings />
       <ThemeSettings />
-      <DataCredits />
       <SignOutButton />
+      <DataCredits />
       <Text size="caption" color="textMuted" align="center">
         {t('settings.version', { version })}
       </Text>
