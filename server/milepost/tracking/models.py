@@ -1,5 +1,6 @@
 from django.db import models
 
+from milepost.common.fields import UtcDateTimeField
 from milepost.tracking.fields import (
     EncryptedFixField,
     EncryptedProgressField,
@@ -52,7 +53,7 @@ class LiveState(models.Model):
     )
     snapshot = EncryptedSnapshotField(null=True)
     is_online = models.BooleanField(default=False)
-    last_received_at = models.DateTimeField(null=True)
+    last_received_at = UtcDateTimeField(null=True)
     last_rejection_code = models.CharField(blank=True)
     last_rejection_at = models.DateTimeField(null=True)
 
@@ -65,9 +66,9 @@ class EvaluationState(models.Model):
     )
     progress = EncryptedProgressField()
     # The range whose daily summaries are outdated, and since when. Null once it is queued.
-    stale_start_ts = models.DateTimeField(null=True)
-    stale_end_ts = models.DateTimeField(null=True)
-    stale_marked_at = models.DateTimeField(null=True)
+    stale_start_ts = UtcDateTimeField(null=True)
+    stale_end_ts = UtcDateTimeField(null=True)
+    stale_marked_at = UtcDateTimeField(null=True)
 
 
 class Checkpoint(models.Model):

@@ -4,6 +4,7 @@ import msgspec
 from django.db import models
 from django.utils import timezone
 
+from milepost.common.fields import UtcDateTimeField
 from milepost.common.models import BaseModel
 from milepost.fleets.models import Fleet
 from milepost.vehicles.schedule import Schedule
@@ -37,7 +38,7 @@ class Vehicle(BaseModel):
     fuel_type = models.CharField(choices=FuelType, default=FuelType.PETROL)
     # The owner's latest odometer entry. The current value is `get_odometer_km`.
     entered_odometer_km = models.FloatField(default=0)
-    odometer_entered_at = models.DateTimeField(default=timezone.now)
+    odometer_entered_at = UtcDateTimeField(default=timezone.now)
     deleted_at = models.DateTimeField(null=True)
 
     objects: ClassVar[ActiveVehicleManager] = ActiveVehicleManager()

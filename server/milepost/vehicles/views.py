@@ -21,7 +21,7 @@ class VehicleListView(APIView):
     )
     def get(self, request: Request) -> Response:
         filters = validate_input(FleetFilterSerializer, request.query_params)
-        vehicles = list_vehicles().filter(**filters).order_by("name")
+        vehicles = list_vehicles().filter(**filters).defer("created_at").order_by("name")
         return Response(VehicleList(results=[build_vehicle(row) for row in vehicles], next=None))
 
     @extend_schema(request=NewVehicleSerializer, responses={201: Vehicle})

@@ -1,6 +1,7 @@
 import django.db.models.deletion
 from django.db import migrations, models
 
+import milepost.common.fields
 import milepost.tracking.fields
 
 
@@ -26,9 +27,9 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("progress", milepost.tracking.fields.EncryptedProgressField()),
-                ("stale_start_ts", models.DateTimeField(null=True)),
-                ("stale_end_ts", models.DateTimeField(null=True)),
-                ("stale_marked_at", models.DateTimeField(null=True)),
+                ("stale_start_ts", milepost.common.fields.UtcDateTimeField(null=True)),
+                ("stale_end_ts", milepost.common.fields.UtcDateTimeField(null=True)),
+                ("stale_marked_at", milepost.common.fields.UtcDateTimeField(null=True)),
             ],
         ),
         migrations.CreateModel(
@@ -60,7 +61,7 @@ class Migration(migrations.Migration):
                 ),
                 ("snapshot", milepost.tracking.fields.EncryptedSnapshotField(null=True)),
                 ("is_online", models.BooleanField(default=False)),
-                ("last_received_at", models.DateTimeField(null=True)),
+                ("last_received_at", milepost.common.fields.UtcDateTimeField(null=True)),
                 ("last_rejection_code", models.CharField(blank=True)),
                 ("last_rejection_at", models.DateTimeField(null=True)),
             ],

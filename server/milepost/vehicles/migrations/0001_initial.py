@@ -4,6 +4,8 @@ import django.db.models.deletion
 import django.utils.timezone
 from django.db import migrations, models
 
+import milepost.common.fields
+
 
 class Migration(migrations.Migration):
     initial = True
@@ -44,7 +46,10 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 ("entered_odometer_km", models.FloatField(default=0)),
-                ("odometer_entered_at", models.DateTimeField(default=django.utils.timezone.now)),
+                (
+                    "odometer_entered_at",
+                    milepost.common.fields.UtcDateTimeField(default=django.utils.timezone.now),
+                ),
                 ("deleted_at", models.DateTimeField(null=True)),
                 (
                     "fleet",
