@@ -9,6 +9,7 @@ DUE_SOON_KM = 500
 DUE_SOON_DAYS = 7
 # Distances are compared in whole metres, because values converted from miles are inexact.
 KM_DECIMAL_PLACES = 3
+URGENCY_BY_STATUS = {status: index for index, status in enumerate(PlanStatus.values)}
 
 
 @dataclass(frozen=True)
@@ -23,7 +24,7 @@ class PlanProgress:
 
 
 def get_urgency(status: str) -> int:
-    return PlanStatus.values.index(status)
+    return URGENCY_BY_STATUS[status]
 
 
 def get_limit_status(remainder: float | None, due_soon_remainder: float) -> PlanStatus:
