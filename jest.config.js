@@ -2,7 +2,11 @@ module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    // Loaded before the fake timers, so that TZDate extends the real Date.
+    '@date-fns/tz',
+  ],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.js'],
   // Metro also resolves this package to its source.
   moduleNameMapper: {
