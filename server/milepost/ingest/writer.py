@@ -21,10 +21,16 @@ logger = logging.getLogger(__name__)
 MAX_QUEUED_REQUESTS = 1_000
 MAX_MESSAGES_PER_COMMIT = 2_000
 COMMIT_TIMEOUT_SECONDS = 10
-# A commit's fixed cost equals that of about 40 fixes, so concurrent requests wait to share one.
-SHARED_COMMIT_INTERVAL_SECONDS = 0.025
+# A commit's fixed cost equals that of about 40 fixes, so a busy process commits less often.
+COMMIT_INTERVAL_SECONDS_PER_REQUEST = 0.005
+MAX_COMMIT_INTERVAL_SECONDS = 0.1
 
 QueuedRequest = tuple[IngestRequest, Future[IngestOutcome]]
+
+
+def get_commit_interval(request_count: int) -> float:
+    """Return the seconds from the start of a commit of `request_count` requests to the next."""
+    return min(request_count * COMMIT_INTERVAL_SECONDS_PER_REQUEST, MAX_COMMIT_INTERVAL_SECONDS)
 
 
 class Writer:
@@ -65,8 +71,7 @@ class Writer:
             self.commit_deadline = start_time + COMMIT_TIMEOUT_SECONDS
             self.commit_requests(queued)
             self.commit_deadline = math.inf
-            if len(queued) > 1:
-                time.sleep(max(0, start_time + SHARED_COMMIT_INTERVAL_SECONDS - time.monotonic()))
+            time.sleep(max(0, start_time + get_commit_interval(len(queued)) - time.monotonic()))
         connection.close()
 
     def dequeue_requests(self) -> list[QueuedRequest]:
