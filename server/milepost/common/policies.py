@@ -1,4 +1,8 @@
-"""Row-level policies for migrations. Every table calls `protect_table` when it is created."""
+"""Row-level policies for migrations. Every table calls `protect_table` when it is created.
+
+Existing databases keep the predicates that they were migrated with, so changing one here also
+needs a migration that alters its policies.
+"""
 
 from django.conf import settings
 from django.db import migrations
@@ -6,8 +10,9 @@ from django.db import migrations
 NOBODY = "false"
 EVERYBODY = "true"
 ROW_USER = "user_id = (SELECT current_user_id())"
-FLEET_MEMBER = "fleet_id IN (SELECT member_fleet_ids())"
-FLEET_OWNER = "fleet_id IN (SELECT owned_fleet_ids())"
+# An array lets PostgreSQL use the fleet_id index. With IN, it scans every fleet's rows.
+FLEET_MEMBER = "fleet_id = ANY (ARRAY(SELECT member_fleet_ids()))"
+FLEET_OWNER = "fleet_id = ANY (ARRAY(SELECT owned_fleet_ids()))"
 # The vehicle table's own policy filters these subqueries. A function call per row is 10x slower.
 VEHICLE_MEMBER = "vehicle_id IN (SELECT id FROM vehicles_vehicle)"
 VEHICLE_OWNER = f"vehicle_id IN (SELECT id FROM vehicles_vehicle WHERE {FLEET_OWNER})"
