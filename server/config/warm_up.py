@@ -3,6 +3,9 @@ from importlib import import_module
 
 from django.conf import settings
 
+# At the default of 700, collections take a tenth of the time of a large response.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 
 def warm_up_process(**signal_arguments: object) -> None:
     """Import every view, then exempt what is loaded from garbage collection.
@@ -11,3 +14,4 @@ def warm_up_process(**signal_arguments: object) -> None:
     """
     import_module(settings.ROOT_URLCONF)
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
