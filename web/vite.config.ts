@@ -41,6 +41,7 @@ function compileWorklets(): Plugin {
 export default defineConfig(({ mode }) => ({
   root: __dirname,
   base: '/app/',
+  publicDir: path.join(__dirname, 'public'),
   cacheDir: path.join(ROOT, '.cache/vite'),
   envDir: ROOT,
   envPrefix: 'APP_',

@@ -7,7 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
     <meta name="description" content="Every vehicle, live on one map." />
-    <link rel="icon" href="../../web/icon.svg" />
+    <link rel="icon" href="/icon.svg" />
     <title>Milepost</title>
   </head>
   <body>
