@@ -42,9 +42,8 @@ def group_totals(scope: ReportScope, period: Period, column: str) -> dict[Any, A
         dict(list_alerts(scope, period).values_list(column).annotate(count=Count("*")))
     )
     # With a subquery, PostgreSQL underestimates a large fleet's rows and sorts them on disk.
-    vehicle_ids = list(scope.vehicles.values_list("id", flat=True))
     summaries = VehicleDailySummary.objects.filter(
-        vehicle__in=vehicle_ids, date__range=period.dates
+        vehicle__in=scope.resolved_vehicle_ids, date__range=period.dates
     )
     groups = summaries.values(column).annotate(
         distance_km=Sum("distance_km"),

@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from functools import cached_property
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -20,3 +21,8 @@ class ReportScope:
     def vehicles(self) -> QuerySet[Vehicle]:
         vehicles = Vehicle.objects.filter(fleet=self.fleet).order_by("name", "id")
         return vehicles.filter(id__in=self.vehicle_ids) if self.vehicle_ids else vehicles
+
+    @cached_property
+    def resolved_vehicle_ids(self) -> list[UUID]:
+        """The IDs of `vehicles`, read once per report."""
+        return list(self.vehicles.values_list("id", flat=True))
