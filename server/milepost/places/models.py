@@ -41,18 +41,23 @@ class Street(models.Model):
     country_code = models.CharField()
     lat = models.FloatField()
     lon = models.FloatField()
-    # Normalized words. A match needs at least one of the name, which has the weight A.
+    # Normalized words. A match needs at least one of the name.
     name_words = models.CharField()
     town_words = models.CharField()
     search_vector = models.GeneratedField(
-        expression=SearchVector("name_words", config="simple", weight="A")
-        + SearchVector("town_words", config="simple"),
+        expression=SearchVector("name_words", "town_words", config="simple"),
+        output_field=SearchVectorField(),
+        db_persist=True,
+    )
+    # A separate vector, because an index stores no weights and would return the whole town.
+    name_vector = models.GeneratedField(
+        expression=SearchVector("name_words", config="simple"),
         output_field=SearchVectorField(),
         db_persist=True,
     )
 
     class Meta:
-        indexes = [GinIndex(fields=["search_vector"], name="street_by_words")]
+        indexes = [GinIndex(fields=["search_vector", "name_vector"], name="street_by_words")]
 
 
 class House(models.Model):

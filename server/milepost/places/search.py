@@ -53,13 +53,12 @@ class Place(CamelStruct):
     lon: float
 
 
-def build_word_query(word: str, weight: str = "") -> str:
+def build_word_query(word: str) -> str:
     """Return a tsquery for a word that starts with `word`, or abbreviates or expands it."""
     synonyms = [long for long, short in ABBREVIATIONS.items() if short == word]
     if word in ABBREVIATIONS:
         synonyms.append(ABBREVIATIONS[word])
-    suffix = f":{weight}" if weight else ""
-    return f"({' | '.join([f'{word}:*{weight}', *(synonym + suffix for synonym in synonyms)])})"
+    return f"({' | '.join([f'{word}:*', *synonyms])})"
 
 
 def build_squared_distance(center: Point) -> Combinable:
@@ -76,10 +75,12 @@ def filter_streets(words: list[str], center: Point) -> QuerySet[Street]:
     """Return the streets that match all `words`, one or more by name, the nearest first."""
     if not words:
         return Street.objects.none()
-    any_in_name = " | ".join(build_word_query(word, weight="A") for word in words)
-    expression = " & ".join([*map(build_word_query, words), f"({any_in_name})"])
-    query = SearchQuery(expression, config="simple", search_type="raw")
-    return Street.objects.filter(search_vector=query).order_by(build_squared_distance(center))
+    word_queries = [build_word_query(word) for word in words]
+    streets = Street.objects.filter(
+        search_vector=SearchQuery(" & ".join(word_queries), config="simple", search_type="raw"),
+        name_vector=SearchQuery(" | ".join(word_queries), config="simple", search_type="raw"),
+    )
+    return streets.order_by(build_squared_distance(center))
 
 
 def search_streets(words: list[str], center: Point) -> list[Place]:
