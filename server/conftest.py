@@ -7,6 +7,7 @@ from hypothesis import settings as hypothesis_settings
 from milepost.fleets.models import Role
 from milepost.ingest.storage import store_requests
 from milepost.ingest.writer import writer
+from milepost.realtime import json
 from milepost.testing.clients import ApiClient, create_client
 from milepost.testing.factories import FleetFactory, MembershipFactory, VehicleFactory
 
@@ -17,7 +18,7 @@ hypothesis_settings.load_profile("seeded")
 @pytest.fixture(autouse=True)
 def _commit_ingest_inline(monkeypatch):
     """The writer thread's connection cannot see a test's uncommitted rows."""
-    monkeypatch.setattr(writer, "submit_request", lambda request: store_requests([request])[0][0])
+    monkeypatch.setattr(writer, "submit_request", lambda request: store_requests([request])[0])
 
 
 @pytest.fixture(autouse=True)
@@ -31,7 +32,8 @@ def socket_events(monkeypatch):
     events = []
 
     def emit(name, payload, room):
-        events.append(SimpleNamespace(name=name, payload=payload, room=room))
+        received_payload = json.loads(json.dumps(payload))
+        events.append(SimpleNamespace(name=name, payload=received_payload, room=room))
 
     publisher = SimpleNamespace(emit=emit)
     monkeypatch.setattr("milepost.realtime.events.get_publisher", lambda: publisher)

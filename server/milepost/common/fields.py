@@ -1,4 +1,3 @@
-from datetime import UTC, datetime
 from functools import cache
 from typing import Any, ClassVar, TypeVar
 
@@ -10,19 +9,6 @@ from milepost.common.geometry import Point
 
 SetT = TypeVar("SetT")
 GetT = TypeVar("GetT")
-
-
-class UtcDateTimeField(models.DateTimeField[SetT, GetT]):
-    """For columns that are read by the thousand.
-
-    Django parses a `timestamptz` in Python, while psycopg parses a `timestamp` in C.
-    """
-
-    def select_format(self, compiler: Any, sql: str, params: Any) -> tuple[str, Any]:
-        return f"({sql} AT TIME ZONE 'UTC')", params
-
-    def from_db_value(self, value: datetime | None, expression: Any, connection: Any) -> Any:
-        return value and value.replace(tzinfo=UTC)
 
 
 @cache

@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Mapping
+from datetime import UTC
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -80,10 +81,11 @@ class TimeRangeSerializer(Serializer):
     MAX_SECONDS = (MAX_DAYS * 24 + 1) * 60 * 60
 
     def get_fields(self) -> dict[str, AnyField]:
+        # Stored times have the same `tzinfo`, so a comparison needs no offset.
         return {
             **super().get_fields(),
-            "from": serializers.DateTimeField(source="start"),
-            "to": serializers.DateTimeField(source="end"),
+            "from": serializers.DateTimeField(source="start", default_timezone=UTC),
+            "to": serializers.DateTimeField(source="end", default_timezone=UTC),
         }
 
     def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:

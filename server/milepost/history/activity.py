@@ -5,6 +5,7 @@ from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from operator import attrgetter
+from typing import Any
 from uuid import UUID
 
 from milepost.history.entries import Entry, TripEntry
@@ -24,6 +25,13 @@ class Activity:
     idle_seconds: float = 0
     stop_count: int = 0
     max_speed_kmh: float = 0
+
+    def get_totals(self) -> dict[str, Any]:
+        """Return the fields with whole seconds, as History and the daily summaries hold them."""
+        return vars(self) | {
+            "driving_seconds": round(self.driving_seconds),
+            "idle_seconds": round(self.idle_seconds),
+        }
 
 
 def split_period(

@@ -1,6 +1,6 @@
 from django.db import models
 
-from milepost.common.fields import EncryptedPointField, EncryptedTextField, UtcDateTimeField
+from milepost.common.fields import EncryptedPointField, EncryptedTextField
 from milepost.history.fields import EncryptedRouteField, EncryptedRoutePointField
 from milepost.vehicles.models import Vehicle
 
@@ -15,8 +15,8 @@ class Period(models.Model):
     vehicle = models.ForeignKey(Vehicle, on_delete=models.CASCADE, db_index=False, related_name="+")
     # The time of the fix that completed the period. A replay replaces the rows of its window.
     emitted_ts = models.DateTimeField()
-    start_ts = UtcDateTimeField()
-    end_ts = UtcDateTimeField()
+    start_ts = models.DateTimeField()
+    end_ts = models.DateTimeField()
 
     class Meta:
         abstract = True

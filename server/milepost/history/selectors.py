@@ -3,9 +3,10 @@ from uuid import UUID
 
 from django.utils import timezone
 
+from milepost.common.binary_protocol import use_binary_protocol
 from milepost.geofences.addresses import AddressResolver
 from milepost.history import responses
-from milepost.history.activity import Activity, measure_activity
+from milepost.history.activity import measure_activity
 from milepost.history.entries import GapEntry, StopEntry, TripEntry
 from milepost.history.models import SignalGap
 from milepost.history.routes import Resolution, build_route, load_points
@@ -99,17 +100,7 @@ def build_current_pause(
     )
 
 
-def build_totals(activity: Activity) -> responses.HistoryTotals:
-    return responses.HistoryTotals(
-        distance_km=activity.distance_km,
-        trip_count=activity.trip_count,
-        driving_seconds=round(activity.driving_seconds),
-        idle_seconds=round(activity.idle_seconds),
-        stop_count=activity.stop_count,
-        max_speed_kmh=activity.max_speed_kmh,
-    )
-
-
+@use_binary_protocol()
 def get_history(vehicle: Vehicle, start: datetime, end: datetime) -> responses.History:
     timelines = load_timelines(load_rule_states([vehicle.id]), start, end)
     timeline = timelines[vehicle.id]
@@ -122,5 +113,5 @@ def get_history(vehicle: Vehicle, start: datetime, end: datetime) -> responses.H
         stops=[build_stop(stop, vehicle.id, addresses) for stop in timeline.stops],
         gaps=[build_gap(gap) for gap in gaps],
         current_pause=build_current_pause(timeline, start, end, addresses),
-        totals=build_totals(activity),
+        totals=responses.HistoryTotals(**activity.get_totals()),
     )

@@ -8,6 +8,7 @@ from zoneinfo import ZoneInfo
 
 from django.db import transaction
 
+from milepost.common.binary_protocol import use_binary_protocol
 from milepost.history.activity import Activity
 from milepost.history.days import list_day_boundaries, load_activity
 from milepost.history.models import StaleSummaryRange, VehicleDailySummary
@@ -28,6 +29,7 @@ class DayRange(NamedTuple):
 
 
 @transaction.atomic
+@use_binary_protocol()
 def collect_stale_ranges() -> None:
     """Queue the ranges that evaluation marked, those that have waited longest first."""
     marked = EvaluationState.objects.filter(stale_marked_at__isnull=False)
@@ -66,19 +68,6 @@ def claim_ranges() -> dict[DayRange, set[UUID]]:
     return vehicle_ids_by_range
 
 
-def build_summary(vehicle_id: UUID, day: date, activity: Activity) -> VehicleDailySummary:
-    return VehicleDailySummary(
-        vehicle_id=vehicle_id,
-        date=day,
-        distance_km=activity.distance_km,
-        trip_count=activity.trip_count,
-        driving_seconds=round(activity.driving_seconds),
-        idle_seconds=round(activity.idle_seconds),
-        stop_count=activity.stop_count,
-        max_speed_kmh=activity.max_speed_kmh,
-    )
-
-
 def rebuild_days(vehicle_ids: set[UUID], day_range: DayRange) -> None:
     time_zone, first_day, day_count = day_range
     boundaries = list_day_boundaries(first_day, day_count, time_zone)
@@ -89,7 +78,9 @@ def rebuild_days(vehicle_ids: set[UUID], day_range: DayRange) -> None:
         date__lt=first_day + timedelta(days=day_count),
     ).delete()
     VehicleDailySummary.objects.bulk_create(
-        build_summary(vehicle_id, first_day + timedelta(days=offset), activity)
+        VehicleDailySummary(
+            vehicle_id=vehicle_id, date=first_day + timedelta(days=offset), **activity.get_totals()
+        )
         for vehicle_id, days in activity_by_vehicle.items()
         for offset, activity in enumerate(days)
         if activity != Activity()
@@ -97,6 +88,7 @@ def rebuild_days(vehicle_ids: set[UUID], day_range: DayRange) -> None:
 
 
 @transaction.atomic
+@use_binary_protocol()
 def rebuild_summary_batch() -> bool:
     """Serve the oldest requests. Return False if there are none or another worker serves them."""
     if not try_lock_summaries():

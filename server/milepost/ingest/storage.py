@@ -9,6 +9,7 @@ from uuid import UUID
 from django.db.models import Q
 from django.utils import timezone
 
+from milepost.common.binary_protocol import use_binary_protocol
 from milepost.common.row_security import bypass_row_security
 from milepost.ingest.heartbeats import LastKnown, build_stationary_fix, load_last_known
 from milepost.ingest.models import IngestKey
@@ -140,10 +141,10 @@ class Batch:
         )
 
 
-def store_requests(requests: Sequence[IngestRequest]) -> tuple[list[IngestOutcome], set[int]]:
-    """Commit `requests`. Return their outcomes, and the shards that now have work."""
-    with bypass_row_security():
+def store_requests(requests: Sequence[IngestRequest]) -> list[IngestOutcome]:
+    """Commit `requests`, and return their outcomes."""
+    with bypass_row_security(), use_binary_protocol():
         batch = Batch(requests)
         outcomes = [batch.add_request(request) for request in requests]
         batch.save()
-    return outcomes, {get_shard(fleet_id) for fleet_id in batch.uploads_by_fleet}
+    return outcomes

@@ -19,6 +19,8 @@ from milepost.tracking.uptime import UPTIME_RECORD_INTERVAL, record_uptime
 logger = logging.getLogger(__name__)
 
 MAX_QUEUED_REQUESTS = 1_000
+# Bounds the memory of the waiting requests to about 50 MB.
+MAX_WAITING_MESSAGES = 50_000
 MAX_MESSAGES_PER_COMMIT = 2_000
 COMMIT_TIMEOUT_SECONDS = 10
 # A commit's fixed cost equals that of about 40 fixes, so a busy process commits less often.
@@ -36,6 +38,8 @@ def get_commit_interval(request_count: int) -> float:
 class Writer:
     def __init__(self) -> None:
         self.queue: queue.Queue[QueuedRequest] = queue.Queue(MAX_QUEUED_REQUESTS)
+        self.waiting_message_count = 0
+        self.count_lock = threading.Lock()
         self.uptime_deadline = 0.0
         self.commit_deadline = math.inf
         self.is_running = False
@@ -54,15 +58,26 @@ class Writer:
 
     def submit_request(self, request: IngestRequest) -> IngestOutcome:
         """Return after the commit. A 503 tells the tracker to resend, which is idempotent."""
-        # Behind a stuck commit, waiting requests would hold every server thread in turn.
+        # Behind a stuck commit, each request would wait for the whole timeout.
         if time.monotonic() > self.commit_deadline:
             raise ServiceUnavailable
         future: Future[IngestOutcome] = Future()
+        waiting_message_count = self.add_waiting_messages(len(request.messages))
         try:
+            if waiting_message_count > MAX_WAITING_MESSAGES:
+                raise ServiceUnavailable
             self.queue.put_nowait((request, future))
             return future.result(COMMIT_TIMEOUT_SECONDS)
         except (queue.Full, TimeoutError) as error:
             raise ServiceUnavailable from error
+        finally:
+            self.add_waiting_messages(-len(request.messages))
+
+    def add_waiting_messages(self, count: int) -> int:
+        """Return the new total."""
+        with self.count_lock:
+            self.waiting_message_count += count
+            return self.waiting_message_count
 
     def run(self) -> None:
         while self.is_running:
@@ -87,7 +102,7 @@ class Writer:
     def commit_requests(self, queued: list[QueuedRequest]) -> None:
         try:
             self.record_uptime_if_due()
-            outcomes, shards = store_requests([request for request, _ in queued])
+            outcomes = store_requests([request for request, _ in queued])
         except Exception as error:
             # Only the type is logged: a database error's text can quote the row.
             logger.error("An ingest commit failed with %s", type(error).__name__)
@@ -98,7 +113,8 @@ class Writer:
         for (_, future), outcome in zip(queued, outcomes, strict=True):
             future.set_result(outcome)
         try:
-            request_evaluation(shards)
+            if queued:
+                request_evaluation()
         except Exception as error:
             logger.warning("Evaluation is left to beat after %s", type(error).__name__)
 

@@ -5,6 +5,7 @@ from collections.abc import Collection, Sequence
 from functools import cache
 from uuid import UUID
 
+from milepost.common.binary_protocol import use_binary_protocol
 from milepost.common.geometry import HasCoordinates
 from milepost.places.cache import BoundedCache
 from milepost.places.cells import Cell, get_cell_id
@@ -22,6 +23,7 @@ class EmptyCell:
         return None
 
 
+@use_binary_protocol()
 def load_cells(cell_ids: Collection[int]) -> dict[int, Cell | EmptyCell]:
     chunks: defaultdict[int, list[tuple[bytes, bytes]]] = defaultdict(list)
     rows = CellChunk.objects.filter(cell_id__in=cell_ids)

@@ -7,12 +7,12 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-import msgspec
 import socketio
 from django.conf import settings
 from django.db import transaction
 
 from milepost.common.redis import REDIS_OPTIONS, get_redis
+from milepost.realtime import json
 
 # Redis shares channels between its databases, so each name includes the database's name.
 SOCKET_CHANNEL = f"{settings.DATABASES['default']['NAME']}:socketio"
@@ -30,14 +30,16 @@ def get_user_room(user_id: UUID | str) -> str:
 @cache
 def get_publisher() -> Any:
     return socketio.RedisManager(
-        settings.REDIS_URL, channel=SOCKET_CHANNEL, write_only=True, redis_options=REDIS_OPTIONS
+        settings.REDIS_URL,
+        channel=SOCKET_CHANNEL,
+        write_only=True,
+        redis_options=REDIS_OPTIONS,
+        json=json,
     )
 
 
 def publish_event(event: str, payload: object, room: str | list[str]) -> None:
-    transaction.on_commit(
-        lambda: get_publisher().emit(event, msgspec.to_builtins(payload), room=room), robust=True
-    )
+    transaction.on_commit(lambda: get_publisher().emit(event, payload, room=room), robust=True)
 
 
 def publish_fleet_event(fleet_id: UUID, event: str, payload: object) -> None:

@@ -18,6 +18,7 @@ from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import AccessToken
 
 from milepost.accounts.sign_ins import SIGN_IN_CLAIM
+from milepost.realtime import json
 from milepost.realtime.events import ACCESS_CHANNEL, SOCKET_CHANNEL
 from milepost.realtime.selectors import get_rooms_by_sign_in
 
@@ -42,6 +43,7 @@ background_tasks: set[asyncio.Task[None]] = set()
 socket_server = socketio.AsyncServer(
     async_mode="asgi",
     client_manager=socketio.AsyncRedisManager(settings.REDIS_URL, channel=SOCKET_CHANNEL),
+    json=json,
     transports=["websocket"],
     # A token authenticates the socket, never a cookie, so the origin grants nothing.
     cors_allowed_origins=[],

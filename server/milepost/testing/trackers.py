@@ -33,7 +33,7 @@ def post_to_ingest(body, key):
 def evaluate_outbox():
     while entry := OutboxEntry.objects.first():
         with TestCase.captureOnCommitCallbacks(execute=True):
-            evaluate_batch(entry.shard)
+            evaluate_batch([entry.shard])
 
 
 def send_fixes(vehicle, body):

@@ -1,4 +1,4 @@
-"""Evaluates one batch of a shard, in the transaction that removes it from the outbox."""
+"""Evaluates one batch of uploads, in the transaction that removes it from the outbox."""
 
 import logging
 from collections import defaultdict
@@ -10,6 +10,7 @@ from uuid import UUID
 from django.db import transaction
 
 from milepost.alerts.services import resolve_offline_alerts
+from milepost.common.binary_protocol import use_binary_protocol
 from milepost.fleets.models import Fleet
 from milepost.geofences.index import GeofenceIndex, get_geofence_indexes
 from milepost.history.rows import build_row, save_rows
@@ -18,13 +19,14 @@ from milepost.tracking.alerting import save_alerts
 from milepost.tracking.duplicates import drop_duplicates
 from milepost.tracking.fixes import VehicleUpload
 from milepost.tracking.live_states import save_live_states, update_snapshots
-from milepost.tracking.locks import try_lock_shard
+from milepost.tracking.locks import try_lock_shards
 from milepost.tracking.models import Checkpoint, EvaluationState, FailedUpload, OutboxEntry
-from milepost.tracking.outbox import build_entry, claim_entries
+from milepost.tracking.outbox import build_replay_entry, claim_entries
 from milepost.tracking.replay import run_replays
-from milepost.tracking.selectors import get_odometer_km
+from milepost.tracking.selectors import select_odometer_km
 from milepost.tracking.vehicle_run import VehicleRun
 from milepost.vehicles.models import Vehicle
+from milepost.vehicles.rows import load_vehicle_rows
 
 logger = logging.getLogger(__name__)
 
@@ -58,9 +60,8 @@ def save_timelines(runs: Collection[VehicleRun], indexes: Mapping[UUID, Geofence
         unique_fields=["vehicle"],
         update_fields=STATE_FIELDS,
     )
-    # An empty upload brings a vehicle with an unfinished replay into the next batch.
     OutboxEntry.objects.bulk_create(
-        build_entry(run.fleet.id, run.live_state.last_received_at, VehicleUpload(run.vehicle.id))
+        build_replay_entry(run.fleet.id, run.vehicle.id, run.live_state.last_received_at)
         for run in runs
         if run.progress.replay and run.live_state.last_received_at
     )
@@ -70,11 +71,11 @@ def save_runs(runs: Collection[VehicleRun], indexes: Mapping[UUID, GeofenceIndex
     changed_odometers = {
         run.vehicle.id: run.progress.odometer.km
         for run in runs
-        if run.progress.odometer.km != get_odometer_km(run.vehicle)
+        if run.progress.odometer.km != select_odometer_km(run.vehicle, run.live_state.snapshot)
     }
     save_timelines(runs, indexes)
     update_snapshots(runs, indexes)
-    save_live_states([run.live_state for run in runs])
+    save_live_states([(run.vehicle, run.live_state) for run in runs])
     save_alerts(runs, indexes)
     if reconnections := {run.vehicle.id: run.reconnected_at for run in runs if run.reconnected_at}:
         resolve_offline_alerts(reconnections)
@@ -83,13 +84,14 @@ def save_runs(runs: Collection[VehicleRun], indexes: Mapping[UUID, GeofenceIndex
 
 def evaluate_vehicles(arrivals_by_vehicle: ArrivalsByVehicle) -> None:
     """Apart from replays, the number of queries does not depend on the number of vehicles."""
-    vehicles = Vehicle.objects.filter(id__in=arrivals_by_vehicle).defer("created_at")
+    rows = load_vehicle_rows(Vehicle.objects.filter(id__in=arrivals_by_vehicle))
+    states = EvaluationState.objects.in_bulk(arrivals_by_vehicle)
     fleet_ids = {arrivals[0].fleet_id for arrivals in arrivals_by_vehicle.values()}
     fleets, indexes = Fleet.objects.in_bulk(fleet_ids), get_geofence_indexes(fleet_ids)
-    runs = {
-        vehicle.id: VehicleRun(vehicle, fleets[vehicle.fleet_id], indexes[vehicle.fleet_id])
-        for vehicle in vehicles.select_related("live_state", "evaluation_state")
-    }
+    runs: dict[UUID, VehicleRun] = {}
+    for vehicle, live_state in rows:
+        fleet, state = fleets[vehicle.fleet_id], states.get(vehicle.id)
+        runs[vehicle.id] = VehicleRun(vehicle, live_state, state, fleet, indexes[fleet.id])
     for vehicle_id, run in runs.items():
         for arrival in arrivals_by_vehicle[vehicle_id]:
             run.add_upload(arrival.upload, arrival.received_at)
@@ -120,15 +122,15 @@ def evaluate_or_set_aside(arrivals_by_vehicle: ArrivalsByVehicle) -> None:
 
 
 @transaction.atomic
-def evaluate_batch(shard: int) -> bool:
-    """Evaluate the shard's next batch. Return False if another worker holds the shard."""
-    if not try_lock_shard(shard):
-        return False
+@use_binary_protocol()
+def evaluate_batch(shards: list[int]) -> list[int]:
+    """Evaluate the next entries of the `shards` that no other worker holds. Return those shards."""
+    locked_shards = try_lock_shards(shards)
     arrivals_by_vehicle: defaultdict[UUID, list[Arrival]] = defaultdict(list)
-    for entry in claim_entries(shard):
+    for entry in claim_entries(locked_shards):
         for upload in entry.uploads:
             arrival = Arrival(entry.fleet_id, entry.received_at, upload)
             arrivals_by_vehicle[upload.vehicle_id].append(arrival)
     if arrivals_by_vehicle:
         evaluate_or_set_aside(arrivals_by_vehicle)
-    return True
+    return locked_shards

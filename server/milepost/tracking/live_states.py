@@ -16,6 +16,7 @@ from milepost.tracking.models import LiveState
 from milepost.tracking.responses import LiveVehicle, build_live_vehicle
 from milepost.tracking.snapshot import Snapshot
 from milepost.tracking.vehicle_run import VehicleRun
+from milepost.vehicles.rows import VehicleRow
 
 LIVE_STATE_FIELDS = [field.name for field in LiveState._meta.fields if not field.primary_key]
 
@@ -81,17 +82,16 @@ def update_snapshots(runs: Collection[VehicleRun], indexes: Mapping[UUID, Geofen
         snapshot.address = address
 
 
-def save_live_states(live_states: Collection[LiveState]) -> None:
+def save_live_states(rows: Collection[tuple[VehicleRow, LiveState]]) -> None:
     # An upsert is 25 times faster than bulk_update.
     LiveState.objects.bulk_create(
-        live_states,
+        [live_state for _, live_state in rows],
         update_conflicts=True,
         unique_fields=["vehicle"],
         update_fields=LIVE_STATE_FIELDS,
     )
     payloads_by_fleet: defaultdict[UUID, list[LiveVehicle]] = defaultdict(list)
-    for live_state in live_states:
-        vehicle = live_state.vehicle
+    for vehicle, live_state in rows:
         payloads_by_fleet[vehicle.fleet_id].append(build_live_vehicle(vehicle, live_state))
     for fleet_id, payloads in payloads_by_fleet.items():
         publish_fleet_event(fleet_id, "position", payloads)

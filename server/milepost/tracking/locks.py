@@ -6,15 +6,18 @@ SHARD_NAMESPACE = 1
 SUMMARY_NAMESPACE = 2
 
 
-def try_lock(namespace: int, key: int) -> bool:
+def try_locks(namespace: int, keys: list[int]) -> list[int]:
+    """Take the locks that no other transaction holds, and return their keys."""
     with connection.cursor() as cursor:
-        cursor.execute("SELECT pg_try_advisory_xact_lock(%s, %s)", [namespace, key])
-        return bool(cursor.fetchone()[0])
+        cursor.execute(
+            "SELECT key FROM unnest(%s::integer[]) AS key WHERE pg_try_advisory_xact_lock(%s, key)",
+            [keys, namespace],
+        )
+        return [key for (key,) in cursor.fetchall()]
 
 
-def try_lock_shard(shard: int) -> bool:
-    """Take the shard's lock, unless another worker holds it."""
-    return try_lock(SHARD_NAMESPACE, shard)
+def try_lock_shards(shards: list[int]) -> list[int]:
+    return try_locks(SHARD_NAMESPACE, shards)
 
 
 def lock_shard(shard: int) -> None:
@@ -24,4 +27,4 @@ def lock_shard(shard: int) -> None:
 
 
 def try_lock_summaries() -> bool:
-    return try_lock(SUMMARY_NAMESPACE, 0)
+    return bool(try_locks(SUMMARY_NAMESPACE, [0]))

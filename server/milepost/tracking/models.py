@@ -1,6 +1,5 @@
 from django.db import models
 
-from milepost.common.fields import UtcDateTimeField
 from milepost.tracking.fields import (
     EncryptedFixField,
     EncryptedProgressField,
@@ -32,6 +31,8 @@ class OutboxEntry(models.Model):
     received_at = models.DateTimeField()
     fix_count = models.PositiveIntegerField()
     uploads = EncryptedUploadsField()
+    # Such an entry has no fixes, yet its batch evaluates thousands of stored ones.
+    continues_replay = models.BooleanField(default=False)
 
     class Meta:
         indexes = [models.Index(fields=["shard", "id"], name="outbox_by_shard")]
@@ -53,7 +54,7 @@ class LiveState(models.Model):
     )
     snapshot = EncryptedSnapshotField(null=True)
     is_online = models.BooleanField(default=False)
-    last_received_at = UtcDateTimeField(null=True)
+    last_received_at = models.DateTimeField(null=True)
     last_rejection_code = models.CharField(blank=True)
     last_rejection_at = models.DateTimeField(null=True)
 
@@ -66,9 +67,9 @@ class EvaluationState(models.Model):
     )
     progress = EncryptedProgressField()
     # The range whose daily summaries are outdated, and since when. Null once it is queued.
-    stale_start_ts = UtcDateTimeField(null=True)
-    stale_end_ts = UtcDateTimeField(null=True)
-    stale_marked_at = UtcDateTimeField(null=True)
+    stale_start_ts = models.DateTimeField(null=True)
+    stale_end_ts = models.DateTimeField(null=True)
+    stale_marked_at = models.DateTimeField(null=True)
 
 
 class Checkpoint(models.Model):

@@ -12,16 +12,17 @@ from milepost.alerts.services import create_alerts
 from milepost.common.geometry import Point
 from milepost.tracking.live_states import save_live_states
 from milepost.tracking.locks import lock_shard
-from milepost.tracking.models import LiveState, OutboxEntry
+from milepost.tracking.models import OutboxEntry
 from milepost.tracking.outbox import get_shard
 from milepost.tracking.snapshot import Snapshot
 from milepost.tracking.uptime import subtract_uptime
 from milepost.vehicles.models import Vehicle
+from milepost.vehicles.rows import VehicleRow, load_vehicle_rows
 
 OFFLINE_AFTER = timedelta(minutes=15)
 
 
-def build_offline_draft(vehicle: Vehicle, snapshot: Snapshot, now: datetime) -> AlertDraft:
+def build_offline_draft(vehicle: VehicleRow, snapshot: Snapshot, now: datetime) -> AlertDraft:
     return AlertDraft(
         id=uuid4(),
         fleet_id=vehicle.fleet_id,
@@ -34,16 +35,16 @@ def build_offline_draft(vehicle: Vehicle, snapshot: Snapshot, now: datetime) -> 
 
 
 @transaction.atomic
-def mark_shard_offline(shard: int, silent: QuerySet[LiveState]) -> None:
+def mark_shard_offline(shard: int, silent: QuerySet[Vehicle]) -> None:
     lock_shard(shard)
-    live_states, now = list(silent.select_related("vehicle")), timezone.now()
-    for live_state in live_states:
+    rows, now = load_vehicle_rows(silent), timezone.now()
+    for _, live_state in rows:
         live_state.is_online = False
-    save_live_states(live_states)
+    save_live_states(rows)
     create_alerts(
         [
-            build_offline_draft(live_state.vehicle, live_state.snapshot, now)
-            for live_state in live_states
+            build_offline_draft(vehicle, live_state.snapshot, now)
+            for vehicle, live_state in rows
             if live_state.snapshot
         ]
     )
@@ -55,10 +56,10 @@ def mark_offline_vehicles() -> None:
     cutoff = subtract_uptime(oldest_pending or timezone.now(), OFFLINE_AFTER)
     if cutoff is None:
         return
-    silent = LiveState.objects.filter(
-        is_online=True, last_received_at__lte=cutoff, vehicle__deleted_at=None
+    silent = Vehicle.objects.filter(
+        live_state__is_online=True, live_state__last_received_at__lte=cutoff
     )
-    fleet_ids = set(silent.values_list("vehicle__fleet_id", flat=True))
+    fleet_ids = set(silent.values_list("fleet_id", flat=True))
     for shard in {get_shard(fleet_id) for fleet_id in fleet_ids}:
         shard_fleet_ids = [fleet_id for fleet_id in fleet_ids if get_shard(fleet_id) == shard]
-        mark_shard_offline(shard, silent.filter(vehicle__fleet_id__in=shard_fleet_ids))
+        mark_shard_offline(shard, silent.filter(fleet_id__in=shard_fleet_ids))

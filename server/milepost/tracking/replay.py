@@ -33,7 +33,7 @@ TS_RESOLUTION = timedelta(microseconds=1)
 
 def load_window(run: VehicleRun, start: datetime, limit: datetime) -> tuple[list[Fix], datetime]:
     """Return about WINDOW_FIX_COUNT fixes and their end: an interval's start, or else `limit`."""
-    positions = Position.objects.filter(vehicle=run.vehicle, ts__gte=start, ts__lt=limit)
+    positions = Position.objects.filter(vehicle_id=run.vehicle.id, ts__gte=start, ts__lt=limit)
     positions = positions.order_by("ts")
     end = limit
     for excess_ts in positions.values_list("ts", flat=True)[
@@ -46,7 +46,7 @@ def load_window(run: VehicleRun, start: datetime, limit: datetime) -> tuple[list
 
 def load_state_before(run: VehicleRun, ts: datetime) -> RuleState:
     """No evaluated fix lies between `ts` and the first checkpoint from `ts` on."""
-    checkpoints = Checkpoint.objects.filter(vehicle=run.vehicle, ts__gte=ts).order_by("ts")
+    checkpoints = Checkpoint.objects.filter(vehicle_id=run.vehicle.id, ts__gte=ts).order_by("ts")
     return checkpoints.values_list("state", flat=True)[0]
 
 
@@ -81,7 +81,7 @@ def replay_window(run: VehicleRun, replay: Replay, newest_ts: datetime) -> None:
     gps_change_km = apply_window(run, replay, state, fixes)
     gps_change_km -= delete_emitted_rows(run.vehicle.id, start, end)
     replay.interval_starts = [ts for ts in replay.interval_starts if ts >= end]
-    checkpoints = Checkpoint.objects.filter(vehicle=run.vehicle)
+    checkpoints = Checkpoint.objects.filter(vehicle_id=run.vehicle.id)
     if end == limit:
         gps_change_km += get_open_gps_distance_km(state)
         gps_change_km -= get_open_gps_distance_km(run.progress.rules)
@@ -92,7 +92,7 @@ def replay_window(run: VehicleRun, replay: Replay, newest_ts: datetime) -> None:
         checkpoints.filter(ts__gte=start, ts__lt=end).delete()
     else:
         checkpoints.filter(ts__gte=start, ts__lte=end).delete()
-        Checkpoint.objects.create(vehicle=run.vehicle, ts=end, state=state)
+        Checkpoint.objects.create(vehicle_id=run.vehicle.id, ts=end, state=state)
         run.request_replay([end], replay.late_since)
     adjust_for_replay(run.progress.odometer, fixes, gps_change_km)
 

@@ -7,8 +7,9 @@ from django.utils import timezone
 from milepost.common.structs import CamelStruct
 from milepost.tracking.fixes import Fix, RejectionCode
 from milepost.tracking.models import LiveState
-from milepost.tracking.selectors import get_odometer_km
+from milepost.tracking.selectors import select_odometer_km
 from milepost.vehicles.models import Vehicle
+from milepost.vehicles.rows import VehicleRow
 
 
 class LiveVehicle(CamelStruct):
@@ -47,7 +48,7 @@ class PositionList(CamelStruct):
     next: str | None
 
 
-def build_live_vehicle(vehicle: Vehicle, live_state: LiveState) -> LiveVehicle:
+def build_live_vehicle(vehicle: Vehicle | VehicleRow, live_state: LiveState) -> LiveVehicle:
     snapshot = live_state.snapshot
     return LiveVehicle(
         id=vehicle.id,
@@ -61,7 +62,7 @@ def build_live_vehicle(vehicle: Vehicle, live_state: LiveState) -> LiveVehicle:
         heading=snapshot.heading if snapshot else None,
         ignition=snapshot.ignition if snapshot else False,
         address=snapshot.address if snapshot else None,
-        odometer_km=get_odometer_km(vehicle),
+        odometer_km=select_odometer_km(vehicle, snapshot),
         today_distance_km=snapshot.get_today_distance_km(timezone.now()) if snapshot else 0,
         last_rejection_code=cast(RejectionCode, live_state.last_rejection_code) or None,
         last_rejection_at=live_state.last_rejection_at,

@@ -3,7 +3,9 @@ from uuid import UUID
 
 from milepost.rules.engine import RuleState
 from milepost.tracking.models import EvaluationState, LiveState
+from milepost.tracking.snapshot import Snapshot
 from milepost.vehicles.models import Vehicle
+from milepost.vehicles.rows import VehicleRow
 
 
 def get_live_state(vehicle: Vehicle) -> LiveState:
@@ -15,7 +17,11 @@ def get_live_state(vehicle: Vehicle) -> LiveState:
 
 
 def get_odometer_km(vehicle: Vehicle) -> float:
-    snapshot = get_live_state(vehicle).snapshot
+    return select_odometer_km(vehicle, get_live_state(vehicle).snapshot)
+
+
+def select_odometer_km(vehicle: Vehicle | VehicleRow, snapshot: Snapshot | None) -> float:
+    """Return the owner's latest entry, until evaluation counts on from it."""
     if snapshot and snapshot.odometer_entered_at == vehicle.odometer_entered_at:
         return snapshot.odometer_km
     return vehicle.entered_odometer_km

@@ -22,18 +22,14 @@ from milepost.rules.present import get_unfinished_since
 from milepost.rules.records import AlertEvent, TripRecord
 from milepost.rules.settings import AlertSettings
 from milepost.tracking.fixes import Fix, VehicleUpload
-from milepost.tracking.models import EvaluationState
+from milepost.tracking.models import EvaluationState, LiveState
 from milepost.tracking.progress import KnownSettings, Progress, Replay
-from milepost.tracking.selectors import get_live_state
-from milepost.vehicles.models import Vehicle
+from milepost.vehicles.rows import VehicleRow
 
 
-def get_evaluation_state(vehicle: Vehicle) -> EvaluationState:
-    try:
-        return vehicle.evaluation_state
-    except EvaluationState.DoesNotExist:
-        settings = KnownSettings(vehicle.device_id, vehicle.speed_limit_kmh, vehicle.schedule)
-        return EvaluationState(vehicle=vehicle, progress=Progress(settings))
+def build_initial_state(vehicle: VehicleRow) -> EvaluationState:
+    settings = KnownSettings(vehicle.device_id, vehicle.speed_limit_kmh, vehicle.schedule)
+    return EvaluationState(vehicle_id=vehicle.id, progress=Progress(settings))
 
 
 def get_open_distance_km(state: RuleState) -> float:
@@ -46,10 +42,17 @@ def is_active(state: RuleState) -> bool:
 
 
 class VehicleRun:
-    def __init__(self, vehicle: Vehicle, fleet: Fleet, geofences: GeofenceIndex) -> None:
+    def __init__(
+        self,
+        vehicle: VehicleRow,
+        live_state: LiveState,
+        evaluation_state: EvaluationState | None,
+        fleet: Fleet,
+        geofences: GeofenceIndex,
+    ) -> None:
         self.vehicle, self.fleet, self.geofences = vehicle, fleet, geofences
-        self.live_state = get_live_state(vehicle)
-        self.evaluation_state = get_evaluation_state(vehicle)
+        self.live_state = live_state
+        self.evaluation_state = evaluation_state or build_initial_state(vehicle)
         self.progress: Progress = self.evaluation_state.progress
         self.previous_newest_ts = self.progress.rules.newest_ts
         # In arrival order, until `sort_fixes` leaves only the new ones, in time order.

@@ -1,13 +1,10 @@
 from typing import ClassVar
 
-import msgspec
 from django.db import models
 from django.utils import timezone
 
-from milepost.common.fields import UtcDateTimeField
 from milepost.common.models import BaseModel
 from milepost.fleets.models import Fleet
-from milepost.vehicles.schedule import Schedule
 
 DEVICE_ID_PATTERN = r"^[A-Za-z0-9._:-]{1,64}$"
 MAX_ODOMETER_KM = 10_000_000
@@ -38,7 +35,7 @@ class Vehicle(BaseModel):
     fuel_type = models.CharField(choices=FuelType, default=FuelType.PETROL)
     # The owner's latest odometer entry. The current value is `get_odometer_km`.
     entered_odometer_km = models.FloatField(default=0)
-    odometer_entered_at = UtcDateTimeField(default=timezone.now)
+    odometer_entered_at = models.DateTimeField(default=timezone.now)
     deleted_at = models.DateTimeField(null=True)
 
     objects: ClassVar[ActiveVehicleManager] = ActiveVehicleManager()
@@ -50,9 +47,3 @@ class Vehicle(BaseModel):
                 fields=["device_id"], condition=models.Q(deleted_at=None), name="unique_device_id"
             )
         ]
-
-    @property
-    def schedule(self) -> Schedule | None:
-        if self.allowed_schedule is None:
-            return None
-        return msgspec.convert(self.allowed_schedule, Schedule)

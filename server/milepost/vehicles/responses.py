@@ -4,9 +4,9 @@ from uuid import UUID
 from msgspec.structs import asdict
 
 from milepost.common.structs import CamelStruct
+from milepost.tracking.models import LiveState
 from milepost.tracking.responses import LiveVehicle, build_live_vehicle
-from milepost.tracking.selectors import get_live_state
-from milepost.vehicles import models
+from milepost.vehicles.rows import VehicleRow
 from milepost.vehicles.schedule import Schedule
 
 FuelTypeName = Literal["petrol", "diesel", "electric", "other"]
@@ -27,9 +27,9 @@ class VehicleList(CamelStruct):
     next: str | None
 
 
-def build_vehicle(vehicle: models.Vehicle) -> Vehicle:
+def build_vehicle(vehicle: VehicleRow, live_state: LiveState) -> Vehicle:
     return Vehicle(
-        **asdict(build_live_vehicle(vehicle, get_live_state(vehicle))),
+        **asdict(build_live_vehicle(vehicle, live_state)),
         fleet_id=vehicle.fleet_id,
         name=vehicle.name,
         plate=vehicle.plate,

@@ -9,8 +9,8 @@ from rest_framework.views import APIView
 from milepost.common.serializers import validate_input
 from milepost.fleets.permissions import require_owner
 from milepost.fleets.serializers import FleetFilterSerializer
-from milepost.vehicles.responses import Vehicle, VehicleList, build_vehicle
-from milepost.vehicles.selectors import get_vehicle, list_vehicles
+from milepost.vehicles.responses import Vehicle, VehicleList
+from milepost.vehicles.selectors import get_vehicle, get_vehicle_response, list_vehicle_responses
 from milepost.vehicles.serializers import NewVehicleSerializer, VehicleSettingsSerializer
 from milepost.vehicles.services import create_vehicle, delete_vehicle, update_vehicle
 
@@ -21,20 +21,20 @@ class VehicleListView(APIView):
     )
     def get(self, request: Request) -> Response:
         filters = validate_input(FleetFilterSerializer, request.query_params)
-        vehicles = list_vehicles().filter(**filters).defer("created_at").order_by("name")
-        return Response(VehicleList(results=[build_vehicle(row) for row in vehicles], next=None))
+        return Response(VehicleList(results=list_vehicle_responses(**filters), next=None))
 
     @extend_schema(request=NewVehicleSerializer, responses={201: Vehicle})
     def post(self, request: Request) -> Response:
         fields = validate_input(NewVehicleSerializer, request.data)
         require_owner(request, fields["fleet_id"])
-        return Response(build_vehicle(create_vehicle(fields)), status=status.HTTP_201_CREATED)
+        vehicle = create_vehicle(fields)
+        return Response(get_vehicle_response(vehicle.id), status=status.HTTP_201_CREATED)
 
 
 class VehicleView(APIView):
     @extend_schema(responses=Vehicle)
     def get(self, request: Request, vehicle_id: UUID) -> Response:
-        return Response(build_vehicle(get_vehicle(vehicle_id)))
+        return Response(get_vehicle_response(vehicle_id))
 
     @extend_schema(request=VehicleSettingsSerializer, responses=Vehicle)
     def patch(self, request: Request, vehicle_id: UUID) -> Response:
@@ -42,7 +42,7 @@ class VehicleView(APIView):
         require_owner(request, vehicle.fleet_id)
         fields = validate_input(VehicleSettingsSerializer, request.data, partial=True)
         update_vehicle(vehicle, fields)
-        return Response(build_vehicle(vehicle))
+        return Response(get_vehicle_response(vehicle_id))
 
     @extend_schema(responses={204: None})
     def delete(self, request: Request, vehicle_id: UUID) -> Response:

@@ -4,7 +4,6 @@ import aiohttp
 
 from milepost.tracking.models import Position
 
-# More than the threads of the one ingest process.
 REQUEST_COUNT = 200
 
 

@@ -78,7 +78,7 @@ def test_order_batch_size_and_duplicates_change_nothing(
     for start, end in pairwise(cuts):
         post_fixes(disordered, arrivals[start:end])
         for _ in range(random.randrange(3)):
-            evaluate_batch(get_shard(fleet.id))
+            evaluate_batch([get_shard(fleet.id)])
             rebuild_stale_summaries()
     evaluate_outbox()
 
@@ -130,7 +130,7 @@ def test_long_replay_continues_in_later_batches(vehicle, replayed_fixes):
     upload_fixes(vehicle, fixes[1:])
     post_fixes(vehicle, fixes[:1])
 
-    evaluate_batch(get_shard(vehicle.fleet_id))
+    evaluate_batch([get_shard(vehicle.fleet_id)])
 
     assert (len(replayed_fixes), OutboxEntry.objects.count()) == (1_440, 1)
 

@@ -4,8 +4,6 @@ import django.db.models.deletion
 import django.utils.timezone
 from django.db import migrations, models
 
-import milepost.common.fields
-
 
 class Migration(migrations.Migration):
     initial = True
@@ -48,7 +46,7 @@ class Migration(migrations.Migration):
                 ("entered_odometer_km", models.FloatField(default=0)),
                 (
                     "odometer_entered_at",
-                    milepost.common.fields.UtcDateTimeField(default=django.utils.timezone.now),
+                    models.DateTimeField(default=django.utils.timezone.now),
                 ),
                 ("deleted_at", models.DateTimeField(null=True)),
                 (
