@@ -11,7 +11,7 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.base")
 
 INTERVAL_SECONDS_BY_TASK = {
     # Recovers the entries whose task was lost with Redis or with a worker.
-    "milepost.tracking.tasks.evaluate_quiet_shards": 1,
+    "milepost.tracking.tasks.evaluate_pending_shards": 1,
     "milepost.tracking.tasks.evaluate_offline_vehicles": 15,
     "milepost.history.tasks.rebuild_stale_summaries": 5,
     "milepost.notifications.tasks.deliver_pending_pushes": 5,

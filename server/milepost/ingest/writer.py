@@ -19,8 +19,6 @@ from milepost.tracking.uptime import UPTIME_RECORD_INTERVAL, record_uptime
 logger = logging.getLogger(__name__)
 
 MAX_QUEUED_REQUESTS = 1_000
-# Bounds the memory of the waiting requests to about 50 MB.
-MAX_WAITING_MESSAGES = 50_000
 MAX_MESSAGES_PER_COMMIT = 2_000
 COMMIT_TIMEOUT_SECONDS = 10
 # A commit's fixed cost equals that of about 40 fixes, so a busy process commits less often.
@@ -38,8 +36,6 @@ def get_commit_interval(request_count: int) -> float:
 class Writer:
     def __init__(self) -> None:
         self.queue: queue.Queue[QueuedRequest] = queue.Queue(MAX_QUEUED_REQUESTS)
-        self.waiting_message_count = 0
-        self.count_lock = threading.Lock()
         self.uptime_deadline = 0.0
         self.commit_deadline = math.inf
         self.is_running = False
@@ -62,22 +58,11 @@ class Writer:
         if time.monotonic() > self.commit_deadline:
             raise ServiceUnavailable
         future: Future[IngestOutcome] = Future()
-        waiting_message_count = self.add_waiting_messages(len(request.messages))
         try:
-            if waiting_message_count > MAX_WAITING_MESSAGES:
-                raise ServiceUnavailable
             self.queue.put_nowait((request, future))
             return future.result(COMMIT_TIMEOUT_SECONDS)
         except (queue.Full, TimeoutError) as error:
             raise ServiceUnavailable from error
-        finally:
-            self.add_waiting_messages(-len(request.messages))
-
-    def add_waiting_messages(self, count: int) -> int:
-        """Return the new total."""
-        with self.count_lock:
-            self.waiting_message_count += count
-            return self.waiting_message_count
 
     def run(self) -> None:
         while self.is_running:

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Collection, Mapping
 from datetime import datetime, timedelta
+from itertools import chain
 from typing import cast
 from uuid import UUID
 
@@ -22,6 +23,8 @@ MAX_SEPARATE_PUSHES = 3
 CONFIRMATION_TIMEOUT = timedelta(seconds=60)
 # Longer than a push can wait for its mail, so that opening the app still cancels that mail.
 REDELIVERY_WINDOW = timedelta(minutes=10)
+# With its array column, each push takes its own parameters, of which a query has at most 65,535.
+MAX_PUSHES_PER_INSERT = 1_000
 MAX_REDELIVERED_PUSHES = 1000
 PUSH_RETENTION = timedelta(days=7)
 
@@ -81,7 +84,7 @@ def queue_pushes(
             pushed_alerts = [alert for alert in alerts if should_push(alert, recipient, now)]
             for group in group_alerts(pushed_alerts):
                 pushes_by_user[recipient.user.id].append(build_push(group, recipient, now))
-    Push.objects.bulk_create(push for pushes in pushes_by_user.values() for push in pushes)
+    Push.objects.bulk_create(chain(*pushes_by_user.values()), batch_size=MAX_PUSHES_PER_INSERT)
     for user_id, pushes in pushes_by_user.items():
         send_pushes(user_id, pushes)
 

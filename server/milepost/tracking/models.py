@@ -32,7 +32,7 @@ class OutboxEntry(models.Model):
     fix_count = models.PositiveIntegerField()
     uploads = EncryptedUploadsField()
     # Such an entry has no fixes, yet its batch evaluates thousands of stored ones.
-    continues_replay = models.BooleanField(default=False)
+    continues_replay = models.BooleanField(default=False, db_default=False)
 
     class Meta:
         indexes = [models.Index(fields=["shard", "id"], name="outbox_by_shard")]

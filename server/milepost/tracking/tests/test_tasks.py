@@ -2,7 +2,9 @@ from itertools import count
 from uuid import UUID, uuid4
 
 import pytest
+from django.core.exceptions import ImproperlyConfigured
 from django.db import connection
+from django.db.models import BinaryField, Value
 
 from milepost.ingest.keys import get_or_create_key
 from milepost.testing.factories import FleetFactory, VehicleFactory
@@ -19,12 +21,12 @@ fleet_indexes = count(1)
 
 @pytest.fixture
 def queued_tasks(monkeypatch):
-    """Lists "quiet" or the busy shard for each queued task. The test has its own queued flags."""
+    """Lists "shared" or the shard for each queued task. The test has its own queued flags."""
     prefix, queued = uuid4().hex, []
     monkeypatch.setattr(tasks, "get_queued_flag_key", lambda shard: f"{prefix}:{shard}")
     monkeypatch.setattr(tasks, "QUEUED_FLAG_TIMEOUT_SECONDS", 60)
-    monkeypatch.setattr(tasks.evaluate_quiet_shards, "delay", lambda: queued.append("quiet"))
-    monkeypatch.setattr(tasks.evaluate_busy_shard, "delay", queued.append)
+    monkeypatch.setattr(tasks.evaluate_pending_shards, "delay", lambda: queued.append("shared"))
+    monkeypatch.setattr(tasks.evaluate_shard, "delay", queued.append)
     return queued
 
 
@@ -53,26 +55,35 @@ def list_pending_shards():
 
 
 def test_queued_task_is_not_queued_again(queued_tasks):
-    for busy_shard in [None, 1, None, 1, 2]:
-        tasks.request_evaluation(busy_shard)
+    tasks.request_evaluation()
 
-    assert queued_tasks == ["quiet", 1, 2]
+    tasks.request_evaluation()
+
+    assert queued_tasks == ["shared"]
+
+
+def test_shard_with_a_queued_task_gets_no_second_one(queued_tasks):
+    tasks.request_separate_batches([1])
+
+    tasks.request_separate_batches([1, 2])
+
+    assert queued_tasks == [1, 2]
 
 
 def test_started_task_can_be_queued_again(queued_tasks):
     tasks.request_evaluation()
-    tasks.evaluate_quiet_shards()
+    tasks.evaluate_pending_shards()
 
     tasks.request_evaluation()
 
-    assert queued_tasks == ["quiet", "quiet"]
+    assert queued_tasks == ["shared", "shared"]
 
 
 def test_one_task_evaluates_every_quiet_shard(queued_tasks):
     post_fixes(shard=1)
     post_fixes(shard=2, fix_count=MAX_QUIET_SHARD_FIXES)
 
-    tasks.evaluate_quiet_shards()
+    tasks.evaluate_pending_shards()
 
     assert (list_pending_shards(), queued_tasks) == ([], [])
 
@@ -81,7 +92,7 @@ def test_busy_shard_is_left_to_its_own_task(queued_tasks):
     post_fixes(shard=1)
     post_fixes(shard=2, fix_count=MAX_QUIET_SHARD_FIXES + 1)
 
-    tasks.evaluate_quiet_shards()
+    tasks.evaluate_pending_shards()
 
     assert (list_pending_shards(), queued_tasks) == ([2], [2])
 
@@ -90,22 +101,34 @@ def test_unfinished_replay_makes_its_shard_busy(queued_tasks):
     vehicle = create_vehicle(shard=3)
     build_replay_entry(vehicle.fleet_id, vehicle.id, get_past_time()).save()
 
-    tasks.evaluate_quiet_shards()
+    tasks.evaluate_pending_shards()
 
     assert queued_tasks == [3]
 
 
-def test_busy_shards_task_evaluates_no_other_shard(queued_tasks):
+def test_failed_shared_batch_queues_each_shard_separately(queued_tasks):
+    post_fixes(shard=1)
+    post_fixes(shard=2)
+    unknown_key_value = Value(b"\xff" * 40, BinaryField())
+    OutboxEntry.objects.filter(shard=1).update(uploads=unknown_key_value)
+
+    with pytest.raises(ImproperlyConfigured):
+        tasks.evaluate_pending_shards()
+
+    assert sorted(queued_tasks) == [1, 2]
+
+
+def test_shards_task_evaluates_no_other_shard(queued_tasks):
     post_fixes(shard=1)
     post_fixes(shard=2)
 
-    tasks.evaluate_busy_shard(2)
+    tasks.evaluate_shard(2)
 
     assert list_pending_shards() == [1]
 
 
 @pytest.mark.parametrize(
-    ("remaining_fix_count", "expected_task"), [(1, "quiet"), (MAX_QUIET_SHARD_FIXES + 1, 2)]
+    ("remaining_fix_count", "expected_task"), [(1, "shared"), (MAX_QUIET_SHARD_FIXES + 1, 2)]
 )
 def test_task_leaves_the_second_batch_to_a_successor(
     queued_tasks, monkeypatch, remaining_fix_count, expected_task
@@ -114,7 +137,7 @@ def test_task_leaves_the_second_batch_to_a_successor(
     post_fixes(shard=2)
     post_fixes(shard=2, fix_count=remaining_fix_count)
 
-    tasks.evaluate_busy_shard(2)
+    tasks.evaluate_shard(2)
 
     assert (list_pending_shards(), queued_tasks) == ([2], [expected_task])
 
@@ -124,6 +147,6 @@ def test_shard_that_another_worker_holds_is_skipped(queued_tasks, hold_shard_loc
     post_fixes(shard=2)
     hold_shard_lock(1)
 
-    tasks.evaluate_quiet_shards()
+    tasks.evaluate_pending_shards()
 
     assert (list_pending_shards(), queued_tasks) == ([1], [])
