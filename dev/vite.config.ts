@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { createLogger, defineConfig, mergeConfig, type UserConfig } from 'vite';
-import createWebConfig from '../web/vite.config';
+import createWebConfig from '../web/vite.config.mts';
 import { serveOfflineBasemap } from './basemap/vitePlugin';
 import { getDevStack } from './stack/settings';
 

@@ -2,9 +2,9 @@ import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
-import { subsetFonts } from './subsetFonts';
+import { subsetFonts } from './subsetFonts.mts';
 
-const ROOT = path.resolve(__dirname, '..');
+const ROOT = path.resolve(import.meta.dirname, '..');
 const COMPONENTS_DIRECTORY = path.join(ROOT, 'src/components');
 const EXTENSIONS = ['.tsx', '.ts', '.jsx', '.mjs', '.js'];
 const RESOLVED_EXTENSIONS = [
@@ -39,9 +39,9 @@ function compileWorklets(): Plugin {
 }
 
 export default defineConfig(({ mode }) => ({
-  root: __dirname,
+  root: import.meta.dirname,
   base: '/app/',
-  publicDir: path.join(__dirname, 'public'),
+  publicDir: path.join(import.meta.dirname, 'public'),
   cacheDir: path.join(ROOT, '.cache/vite'),
   envDir: ROOT,
   envPrefix: 'APP_',

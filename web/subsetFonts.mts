@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import iconCodePoints from '@react-native-vector-icons/fontawesome6/glyphmaps/FontAwesome6_solid.json';
+import iconCodePoints from '@react-native-vector-icons/fontawesome6/glyphmaps/FontAwesome6_solid.json' with { type: 'json' };
 import subsetFont from 'subset-font';
 import type { Plugin } from 'vite';
 
