@@ -54,6 +54,7 @@ export const common = {
     number: 'Enter a number.',
     range: 'Enter a value from {{min}} to {{max}}.',
   },
+  records: { date: 'Date' },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered hasn’t been saved.',

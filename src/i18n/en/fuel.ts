@@ -24,7 +24,6 @@ export const fuel = {
   spent: 'Spent',
   partial: 'Partial',
   missed: 'One missed',
-  date: 'Date',
   volume: 'Fuel added',
   volume_electric: 'Energy added',
   cost: 'Total cost',

@@ -55,7 +55,6 @@ export const maintenance = {
     history: 'Service history',
     empty: 'Services that you mark done appear here.',
     showAll: 'Show all {{count}}',
-    date: 'Date',
     odometer: 'Odometer',
     hint: 'The next interval starts from this date and odometer.',
     save: 'Save service',

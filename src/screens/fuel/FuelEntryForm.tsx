@@ -5,7 +5,6 @@ import type { EditContent, FuelEntry, WithEdit } from '../../api/offlineQueue';
 import type { Vehicle } from '../../api/types';
 import {
   FieldRow,
-  FormDateTimeField,
   FormSwitchRow,
   FormTextField,
   Screen,
@@ -20,6 +19,7 @@ import {
   saveEdit,
 } from '../records/editActions';
 import { EditNotice } from '../records/EditStatus';
+import { RecordDateField } from '../records/RecordDateField';
 import { RemoveButton } from '../records/RemoveButton';
 import { useRecordForm } from '../records/useRecordForm';
 import {
@@ -124,13 +124,7 @@ export function FuelEntryForm({ vehicle, entry, latest }: FuelEntryFormProps) {
     >
       {!isSubmitting && <EditNotice edit={entry?.edit} />}
       <FieldRow>
-        <FormDateTimeField
-          control={control}
-          name="date"
-          mode="date"
-          label={t('fuel.date')}
-          maxDate={format.getToday()}
-        />
+        <RecordDateField control={control} name="date" />
         <FormTextField
           control={control}
           name="litres"

@@ -6,12 +6,7 @@ import { v4 as createUuid } from 'uuid';
 import * as z from 'zod/mini';
 import type { ServiceRecord, WithEdit } from '../../api/offlineQueue';
 import type { Vehicle } from '../../api/types';
-import {
-  FormDateTimeField,
-  FormTextField,
-  Sheet,
-  SubmitFooter,
-} from '../../components';
+import { FormTextField, Sheet, SubmitFooter } from '../../components';
 import { useFormat } from '../../utils/format';
 import { createSubmitHandler } from '../../utils/forms';
 import { saveEdit } from '../records/editActions';
@@ -20,6 +15,7 @@ import {
   createOdometerSchema,
   formatOdometerInput,
 } from '../records/odometerInput';
+import { RecordDateField } from '../records/RecordDateField';
 
 interface MarkDoneSheetProps {
   vehicle: Vehicle;
@@ -86,13 +82,7 @@ export function MarkDoneSheet({
       }
     >
       <EditNotice edit={service.edit} />
-      <FormDateTimeField
-        control={control}
-        name="date"
-        mode="date"
-        label={t('maintenance.service.date')}
-        maxDate={format.getToday()}
-      />
+      <RecordDateField control={control} name="date" />
       <FormTextField
         control={control}
         name="odometerKm"

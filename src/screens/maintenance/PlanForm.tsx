@@ -8,7 +8,6 @@ import {
   Chip,
   ChipRow,
   FieldRow,
-  FormDateTimeField,
   FormTextField,
   Screen,
   SubmitFooter,
@@ -24,6 +23,7 @@ import {
 } from '../records/editActions';
 import { EditNotice } from '../records/EditStatus';
 import { formatOdometerInput } from '../records/odometerInput';
+import { RecordDateField } from '../records/RecordDateField';
 import { RemoveButton } from '../records/RemoveButton';
 import { useRecordForm } from '../records/useRecordForm';
 import { createPlanSchema, getIntervalInput } from './planSchema';
@@ -149,13 +149,7 @@ export function PlanForm({ vehicle, plan }: PlanFormProps) {
       </Card>
       <Card isPadded title={t('maintenance.plan.lastDone')}>
         <FieldRow>
-          <FormDateTimeField
-            control={control}
-            name="lastDoneAt"
-            mode="date"
-            label={t('maintenance.service.date')}
-            maxDate={format.getToday()}
-          />
+          <RecordDateField control={control} name="lastDoneAt" />
           <FormTextField
             control={control}
             name="lastDoneKm"

@@ -51,7 +51,7 @@ export function ServiceSheet({ vehicle, record, onClose }: ServiceSheetProps) {
     <Sheet title={record.title} onClose={onClose}>
       <EditNotice edit={edit} />
       <InfoRow
-        label={t('maintenance.service.date')}
+        label={t('records.date')}
         value={format.day(record.date)}
         icon="calendar-check"
         color="accentText"
