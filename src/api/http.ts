@@ -2,7 +2,7 @@ import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { getPlatform } from '../platform';
 import { getServerUrl, isServerUrlAllowed } from './serverUrl';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 const client = axios.create({
   timeout: REQUEST_TIMEOUT_MS,

@@ -13,7 +13,7 @@ const getReceivedTime = ({ lastReceivedAt }: PositionUpdate): number =>
   lastReceivedAt ? Date.parse(lastReceivedAt) : 0;
 
 /** An unchanged vehicle keeps its identity, so that its row does not render again. */
-export function applyUpdates(
+function applyUpdates(
   vehicles: Vehicle[],
   updatesById: Map<string, PositionUpdate>,
 ): Vehicle[] {

@@ -11,7 +11,7 @@ import type {
 import { ALERT_APPEARANCE } from '../screens/alerts/alertTypes';
 
 /** Further pushes in one period in the background update a single summary. */
-export const MAX_SEPARATE_NOTIFICATIONS = 5;
+const MAX_SEPARATE_NOTIFICATIONS = 5;
 
 export function openTarget({ fleetId, alertId }: NotificationTarget): void {
   if (alertId) {

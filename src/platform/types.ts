@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import type { Transport } from '../api/transport';
-import type { MapSurfaceProps } from './map';
+import type { Coordinate, MapSurfaceProps } from './map';
 import type { Notifications, PushGateway } from './notifications';
 
 export type Unsubscribe = () => void;
@@ -20,13 +20,8 @@ export interface KeyValueStorage {
   listKeys(): string[];
 }
 
-export interface Coordinates {
-  lat: number;
-  lon: number;
-}
-
 export type GeolocationResult =
-  ({ status: 'found' } & Coordinates) | { status: 'denied' | 'unavailable' };
+  ({ status: 'found' } & Coordinate) | { status: 'denied' | 'unavailable' };
 
 export interface PickedFile {
   name: string;

@@ -11,7 +11,6 @@ export type RoadNode = Point & {
   sampleCount: number;
   predecessors: Set<RoadNode>;
 };
-export type Roads = ReturnType<typeof loadRoads>;
 
 const ROAD_CLASSES = ['primary', 'secondary', 'tertiary'];
 const CELL_SIZE_M = 25;

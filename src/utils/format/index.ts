@@ -6,7 +6,7 @@ import { createMeasures } from './quantities';
 import { createTimeFormat } from './times';
 import { getUnits, type Units } from './units';
 
-export type { Measure, Quantity } from './quantities';
+export type { Measure } from './quantities';
 export type { Units } from './units';
 
 /** Stands in for a value that is unknown or cannot be computed. */

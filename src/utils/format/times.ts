@@ -27,7 +27,7 @@ export function formatDuration(seconds: number): string {
 }
 
 /** The time since `instant` in its largest whole unit. */
-export function formatElapsed(instant: Instant, nowMs: number): string {
+function formatElapsed(instant: Instant, nowMs: number): string {
   const seconds = Math.max(
     0,
     Math.floor((nowMs - new Date(instant).getTime()) / 1000),
@@ -43,7 +43,7 @@ export function formatElapsed(instant: Instant, nowMs: number): string {
     : t('time.days', { count: Math.floor(seconds / 86_400) });
 }
 
-export function formatTimeAgo(instant: Instant, nowMs: number): string {
+function formatTimeAgo(instant: Instant, nowMs: number): string {
   return nowMs - new Date(instant).getTime() < 2_000
     ? t('time.now')
     : t('time.ago', { elapsed: formatElapsed(instant, nowMs) });
