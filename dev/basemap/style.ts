@@ -120,7 +120,7 @@ export function createOfflineBasemap(serverUrl: string): GetBasemapStyle {
           tiles: [`${serverUrl}${TILE_PATH}/{z}/{x}/{y}.mvt`],
           bounds: BOUNDS,
           maxzoom: SOURCE_ZOOM,
-          attribution: '© OpenStreetMap © Mapbox',
+          attribution: '<span>© OpenStreetMap</span> <span>© Mapbox</span>',
         },
       },
       layers: [

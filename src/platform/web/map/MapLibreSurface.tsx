@@ -4,6 +4,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import {
   useEffect,
   useEffectEvent,
+  useMemo,
   useRef,
   useState,
   type CSSProperties,
@@ -16,6 +17,8 @@ import {
   type MapSurfaceProps,
 } from '../../map';
 import { configureWorker } from './configureWorker';
+import { hasMapboxTiles } from './hasMapboxTiles';
+import { MapboxLogo } from './MapboxLogo';
 import { IsStyleLoadedContext, MapLibreContext } from './MapLibreContext';
 import { MapLibreMarker, toCoordinate } from './MapLibreMarker';
 import { MapLibreOverlay } from './MapLibreOverlay';
@@ -23,6 +26,7 @@ import './mapLibre.css';
 
 configureWorker();
 
+const BUTTON_COLUMN_WIDTH = 64;
 const ELEMENTS = { Marker: MapLibreMarker, Overlay: MapLibreOverlay };
 
 export interface MapLibreSurfaceProps extends MapSurfaceProps {
@@ -35,6 +39,10 @@ export function MapLibreSurface(props: MapLibreSurfaceProps) {
   const [map, setMap] = useState<MapLibreMap | null>(null);
   const [isSupported, setIsSupported] = useState(true);
   const [loadedColorScheme, setLoadedColorScheme] = useState<string>();
+  const basemapStyle = useMemo(
+    () => getBasemapStyle(colorScheme),
+    [getBasemapStyle, colorScheme],
+  );
 
   const reportPress = useEffectEvent((lngLat: LngLat) =>
     props.onPress(toCoordinate(lngLat)),
@@ -96,12 +104,12 @@ export function MapLibreSurface(props: MapLibreSurfaceProps) {
     const subscription = map.on('style.load', () =>
       setLoadedColorScheme(colorScheme),
     );
-    map.setStyle(getBasemapStyle(colorScheme), { diff: false });
+    map.setStyle(basemapStyle, { diff: false });
     return () => {
       subscription.unsubscribe();
       setLoadedColorScheme(undefined);
     };
-  }, [map, colorScheme, getBasemapStyle]);
+  }, [map, colorScheme, basemapStyle]);
 
   useEffect(() => {
     if (transition) {
@@ -120,11 +128,13 @@ export function MapLibreSurface(props: MapLibreSurfaceProps) {
   const style = {
     '--attribution-bottom': `${attributionOffset.bottom}px`,
     '--attribution-left': `${attributionOffset.left}px`,
+    '--attribution-right': `${props.isInteractive ? BUTTON_COLUMN_WIDTH : attributionOffset.left}px`,
   } as CSSProperties;
   return (
     <div className="map-surface" data-color-scheme={colorScheme} style={style}>
       <div ref={containerRef} />
       <MapLibreContext value={map}>
+        {hasMapboxTiles(basemapStyle) && <MapboxLogo />}
         <IsStyleLoadedContext value={loadedColorScheme === colorScheme}>
           <MapElementsContext value={ELEMENTS}>
             {props.children}

@@ -6,9 +6,21 @@
 }
 
 .map-surface .maplibregl-ctrl-bottom-right {
-  right: auto;
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-end;
+  gap: 4px;
+  right: var(--attribution-right);
   bottom: var(--attribution-bottom);
   left: var(--attribution-left);
+}
+
+.map-surface .mapbox-logo {
+  display: flex;
+  align-items: center;
+  min-height: 24px;
+  margin-bottom: -4px;
+  pointer-events: auto;
 }
 
 .map-surface .maplibregl-ctrl.maplibregl-ctrl-attrib {
@@ -25,6 +37,7 @@
   color: #b8b8b8;
 }
 
-.map-surface .maplibregl-ctrl-attrib a {
+.map-surface .maplibregl-ctrl-attrib .maplibregl-ctrl-attrib-inner > * {
   color: inherit;
+  white-space: nowrap;
 }
