@@ -1,4 +1,4 @@
-import { expect, signIn, test } from './support';
+import { expect, signIn, test, VIEWPORTS } from './support';
 
 test('a screen has its own URL and page title', async ({
   page,
@@ -64,4 +64,44 @@ test('Escape closes a sheet', async ({ page, owner, vehicle }) => {
   await page.keyboard.press('Escape');
 
   await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test.describe('the rail of a wide screen', () => {
+  test.use({ viewport: VIEWPORTS.desktop });
+
+  for (const [path, tab] of [
+    ['reports', 'Reports'],
+    ['vehicles/:id/history', 'Vehicles'],
+    ['alerts/:id', 'Alerts'],
+    ['geofences/new', 'More'],
+    ['invites', 'More'],
+  ]) {
+    test(`highlights ${tab} for a link to ${path}`, async ({
+      page,
+      owner,
+      vehicle,
+    }) => {
+      await signIn(page, owner, path.replace(':id', vehicle.id));
+
+      await expect(
+        page.getByRole('tab', { selected: true }),
+      ).toHaveAccessibleName(tab);
+    });
+  }
+
+  test('highlights the tab of a link that needed a sign-in', async ({
+    page,
+    owner,
+    vehicle,
+  }) => {
+    await page.goto(`vehicles/${vehicle.id}`);
+    await page.getByLabel('E-mail').fill(owner.email);
+    await page.getByLabel('Password', { exact: true }).fill(owner.password);
+
+    await page.keyboard.press('Enter');
+
+    await expect(
+      page.getByRole('tab', { selected: true }),
+    ).toHaveAccessibleName('Vehicles');
+  });
 });

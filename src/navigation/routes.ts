@@ -105,7 +105,7 @@ export const routesByTab: Partial<Record<keyof TabParams, object>> = {
   },
   Alerts: alertsRoutes,
   More: {
-    FleetSettings: fleetsRoutes.FleetSettings,
+    ...fleetsRoutes,
     ...membersRoutes,
     ...accountRoutes,
     ...settingsRoutes,
