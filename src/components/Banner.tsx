@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '../api/reachability';
-import { type ColorName, getTint, radius, spacing, useTheme } from '../theme';
+import {
+  type ColorName,
+  getTint,
+  radius,
+  spacing,
+  useIsLargeText,
+  useTheme,
+} from '../theme';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -28,11 +35,16 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { color } = TONES[tone];
+  const isLargeText = useIsLargeText();
   return (
     // The opaque layer keeps the banner readable over the map.
     <View style={[styles.base, { backgroundColor: colors.background }]}>
       <View
-        style={[styles.content, { backgroundColor: getTint(colors[color]) }]}
+        style={[
+          styles.content,
+          isLargeText && styles.wrappingContent,
+          { backgroundColor: getTint(colors[color]) },
+        ]}
       >
         <Icon name={icon} size={14} color={color} />
         <Text
@@ -40,7 +52,7 @@ export function Banner({
           size="label"
           weight="medium"
           color={color}
-          style={styles.message}
+          style={[styles.message, isLargeText && styles.largeMessage]}
         >
           {message}
         </Text>
@@ -67,5 +79,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  wrappingContent: { flexWrap: 'wrap' },
   message: { flex: 1 },
+  largeMessage: { minWidth: '75%' },
 });

@@ -6,12 +6,15 @@ import {
   radius,
   sizes,
   spacing,
+  useFontScale,
   useIsWide,
 } from '../theme';
 import { Dot } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+const MAX_WIDTH = 280;
 
 interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
   label: string;
@@ -36,6 +39,7 @@ export function Chip({
   ...props
 }: ChipProps) {
   const styles = useStyles();
+  const maxWidth = MAX_WIDTH * useFontScale();
   const color = isSelected ? 'onAccent' : 'text';
   return (
     <Touchable
@@ -45,6 +49,7 @@ export function Chip({
       hitSlop={spacing.xs}
       style={[
         styles.chip,
+        { maxWidth },
         isFloating && floatingShadow,
         isSelected && styles.selected,
         style,
@@ -93,7 +98,6 @@ const useStyles = createStyles(colors => ({
     justifyContent: 'center',
     gap: 7,
     minHeight: sizes.chip,
-    maxWidth: 280,
     paddingHorizontal: 14,
     borderRadius: radius.capsule,
     borderWidth: 1,

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { createStyles, radius, spacing } from '../theme';
+import { createStyles, radius, spacing, useIsLargeText } from '../theme';
 import { Text, type TextProps } from './Text';
 
 export interface Metric {
@@ -35,13 +35,14 @@ export function HeadlineMetric({ label, value, unit }: Metric) {
   );
 }
 
-/** Outlined tiles, three across. */
+/** Outlined tiles, three across, or two in large text. */
 export function Metrics({ items }: { items: Metric[] }) {
   const styles = useStyles();
+  const flexBasis = useIsLargeText() ? '45%' : '30%';
   return (
     <View style={styles.grid}>
       {items.map(({ label, value, unit }) => (
-        <View key={label} accessible style={styles.tile}>
+        <View key={label} accessible style={[styles.tile, { flexBasis }]}>
           <Text size="caption" color="textMuted">
             {label}
           </Text>
@@ -56,7 +57,6 @@ const useStyles = createStyles(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: '30%',
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radius.tile,

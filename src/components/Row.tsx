@@ -5,6 +5,7 @@ import {
   createStyles,
   radius,
   spacing,
+  useIsLargeText,
   useTheme,
 } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +17,8 @@ interface RowProps extends Pick<
   'onPress' | 'disabled' | 'role' | 'aria-label' | 'aria-checked'
 > {
   leading?: ReactNode;
+  /** Figures or a badge at the right. In large text they move below the content. */
+  detail?: ReactNode;
   trailing?: ReactNode;
   isSelected?: boolean;
 }
@@ -23,17 +26,25 @@ interface RowProps extends Pick<
 /** The rounded surface of every row. It is a control only if it has `onPress`. */
 export function Row({
   leading,
+  detail,
   trailing,
   isSelected,
   children,
   ...props
 }: RowProps & { children: ReactNode }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const style = [styles.row, isSelected && styles.selected];
   const content = (
     <>
       {leading}
-      <View style={styles.text}>{children}</View>
+      <View style={styles.text}>
+        {children}
+        {isLargeText && detail && (
+          <View style={styles.stackedDetail}>{detail}</View>
+        )}
+      </View>
+      {!isLargeText && detail}
       {trailing}
     </>
   );
@@ -43,6 +54,16 @@ export function Row({
     </Touchable>
   ) : (
     <View style={style}>{content}</View>
+  );
+}
+
+/** A row's `detail` of several parts: a column at the right, or one line in large text. */
+export function RowFigures({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={useIsLargeText() ? styles.figureLine : styles.figureColumn}>
+      {children}
+    </View>
   );
 }
 
@@ -75,6 +96,7 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <Row
       leading={
@@ -86,18 +108,20 @@ export function ListRow({
           leading
         )
       }
+      detail={
+        value && (
+          <Text
+            size="label"
+            color="textMuted"
+            numberOfLines={1}
+            style={!isLargeText && styles.value}
+          >
+            {value}
+          </Text>
+        )
+      }
       trailing={
         <>
-          {value && (
-            <Text
-              size="label"
-              color="textMuted"
-              numberOfLines={1}
-              style={styles.value}
-            >
-              {value}
-            </Text>
-          )}
           {trailing}
           {hasChevron && <Icon name="chevron-right" size={12} />}
         </>
@@ -155,6 +179,14 @@ const useStyles = createStyles(colors => ({
   },
   selected: { borderColor: colors.accentText },
   text: { flex: 1, gap: 1 },
+  stackedDetail: { alignItems: 'flex-start' },
+  figureColumn: { alignItems: 'flex-end', gap: 1 },
+  figureLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   bar: { width: 3, height: 30, borderRadius: 2 },
   icon: { width: 22, alignItems: 'center' },
   value: { maxWidth: '50%' },

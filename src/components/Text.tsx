@@ -2,9 +2,17 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import { type ColorName, fonts, typeScale, useTheme } from '../theme';
+import {
+  type ColorName,
+  fonts,
+  MAX_FONT_SCALE,
+  typeScale,
+  useFontScale,
+  useTheme,
+} from '../theme';
 
 export interface TextProps extends NativeTextProps {
+  maxFontSizeMultiplier?: number;
   size?: keyof typeof typeScale;
   weight?: keyof typeof fonts;
   color?: ColorName;
@@ -16,13 +24,18 @@ export function Text({
   weight = 'regular',
   color = 'text',
   align,
+  numberOfLines,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...props
 }: TextProps) {
   const { colors } = useTheme();
+  const fontScale = Math.min(useFontScale(), maxFontSizeMultiplier);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      // Larger text gets more lines, so that it is cut at about the same word.
+      numberOfLines={numberOfLines && numberOfLines * Math.round(fontScale)}
       style={[
         typeScale[size],
         { fontFamily: fonts[weight], color: colors[color], textAlign: align },

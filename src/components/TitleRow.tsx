@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { spacing } from '../theme';
+import { spacing, useIsLargeText } from '../theme';
 import { Heading, Text } from './Text';
 
 interface TitleRowProps {
@@ -24,10 +24,17 @@ export function TitleRow({
   style,
   children,
 }: TitleRowProps) {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={[styles.row, style]}>
+    <View style={[styles.row, isLargeText && styles.wrappingRow, style]}>
       {leading}
-      <View style={[styles.titles, !leading && styles.inset]}>
+      <View
+        style={[
+          styles.titles,
+          isLargeText && styles.largeTitles,
+          !leading && styles.inset,
+        ]}
+      >
         <Heading
           level={level}
           size={isLarge ? 'title' : 'subtitle'}
@@ -48,7 +55,10 @@ export function TitleRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  // In large text, controls that are wider than a round button move below the title.
+  wrappingRow: { flexWrap: 'wrap', rowGap: spacing.xs },
   titles: { flex: 1 },
+  largeTitles: { minWidth: '55%' },
   inset: { paddingLeft: spacing.xs },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,6 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { createStyles, radius, sizes, spacing } from '../../theme';
+import {
+  createStyles,
+  radius,
+  sizes,
+  spacing,
+  useFontScale,
+} from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
@@ -72,13 +78,16 @@ export function FieldFrame({
   );
 }
 
+const MIN_FIELD_WIDTH = 150;
+
 /** Puts fields side by side where they fit. */
 export function FieldRow({ children }: { children: ReactNode[] }) {
   const styles = useStyles();
+  const flexBasis = MIN_FIELD_WIDTH * useFontScale();
   return (
     <View style={styles.row}>
       {children.map((child, index) => (
-        <View key={index} style={styles.cell}>
+        <View key={index} style={[styles.cell, { flexBasis }]}>
           {child}
         </View>
       ))}
@@ -108,5 +117,5 @@ const useStyles = createStyles(colors => ({
   },
   invalid: { borderColor: colors.dangerText },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  cell: { flexGrow: 1, flexBasis: 150 },
+  cell: { flexGrow: 1, flexShrink: 1 },
 }));

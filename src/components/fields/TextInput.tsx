@@ -4,7 +4,13 @@ import {
   StyleSheet,
   type TextInputProps as NativeProps,
 } from 'react-native';
-import { fonts, spacing, typeScale, useTheme } from '../../theme';
+import {
+  fonts,
+  MAX_FONT_SCALE,
+  spacing,
+  typeScale,
+  useTheme,
+} from '../../theme';
 
 export type TextInputProps = NativeProps & { ref?: Ref<NativeTextInput> };
 
@@ -13,7 +19,7 @@ export function TextInput({ style, ...props }: TextInputProps) {
   const { colors, scheme } = useTheme();
   return (
     <NativeTextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.textMuted}
       cursorColor={colors.accentText}
       keyboardAppearance={scheme}

@@ -5,7 +5,7 @@ import type { Vehicle } from '../../api/types';
 import { markerColors } from '../../theme';
 import { useClock } from '../../utils/clock';
 import { NO_VALUE, useFormat } from '../../utils/format';
-import { ColorBar, Row } from '../Row';
+import { ColorBar, Row, RowFigures } from '../Row';
 import { Text } from '../Text';
 
 interface VehicleRowProps {
@@ -43,8 +43,8 @@ export const VehicleRow = memo(function VehicleRow({
       isSelected={isSelected}
       onPress={() => onPress(vehicle.id)}
       leading={<ColorBar color={markerColors[state]} />}
-      trailing={
-        <View style={styles.figures}>
+      detail={
+        <RowFigures>
           <Text size="label" weight="medium" color={speedColor}>
             <Text weight="semibold" color={speedColor}>
               {speed?.value ?? NO_VALUE}
@@ -56,7 +56,7 @@ export const VehicleRow = memo(function VehicleRow({
               {fixAge}
             </Text>
           )}
-        </View>
+        </RowFigures>
       }
     >
       <View style={styles.titleLine}>
@@ -79,7 +79,6 @@ export const VehicleRow = memo(function VehicleRow({
 });
 
 const styles = StyleSheet.create({
-  figures: { alignItems: 'flex-end', gap: 1 },
   // Beside a long name, the distance moves to the next line.
   titleLine: {
     flexDirection: 'row',

@@ -87,6 +87,7 @@ export function AccountScreen() {
             size="subtitle"
             weight="semibold"
             align="center"
+            maxFontSizeMultiplier={1.4}
             style={styles.email}
           >
             {user.email}

@@ -3,9 +3,16 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Alert } from '../../api/alerts';
-import { Dot, Icon, IconCircle, ListRow, Text } from '../../components';
+import {
+  Dot,
+  Icon,
+  IconCircle,
+  ListRow,
+  RowFigures,
+  Text,
+} from '../../components';
 import { useUser } from '../../store/account';
-import { spacing, useTheme } from '../../theme';
+import { useTheme } from '../../theme';
 import { getCalendarDate } from '../../utils/calendar';
 import { useFormat } from '../../utils/format';
 import {
@@ -50,8 +57,8 @@ export const AlertRow = memo(function AlertRow({
       subtitle={isAcknowledged && !isInVehicleList ? status : facts}
       isEmphasized={!isAcknowledged}
       leading={<IconCircle name={icon} color={color} />}
-      trailing={
-        <View style={styles.trailing}>
+      detail={
+        <RowFigures>
           <Text size="caption" color="textMuted">
             {time}
           </Text>
@@ -62,7 +69,7 @@ export const AlertRow = memo(function AlertRow({
               <Dot color={colors.dangerText} size={10} />
             )}
           </View>
-        </View>
+        </RowFigures>
       }
       onPress={() => navigation.navigate('Alert', { alertId: alert.id })}
     />
@@ -70,6 +77,5 @@ export const AlertRow = memo(function AlertRow({
 });
 
 const styles = StyleSheet.create({
-  trailing: { alignItems: 'flex-end', gap: spacing.xs },
-  status: { height: 16, justifyContent: 'center' },
+  status: { height: 22, justifyContent: 'center' },
 });

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { WithEdit } from '../../api/offlineQueue';
-import { ColorBar, Row, Text } from '../../components';
+import { ColorBar, Row, RowFigures, Text } from '../../components';
 import { useTheme } from '../../theme';
 import { NO_VALUE, useFormat } from '../../utils/format';
 import { EditBadge, getEditColor, RefusalText } from '../records/EditStatus';
@@ -28,21 +27,21 @@ export function FuelEntryRow({
       ? consumption.unit
       : t('fuel.partial');
   const result = (
-    <View>
-      <Text weight="semibold" align="right">
+    <RowFigures>
+      <Text weight="semibold">
         {litresPer100Km === null
           ? NO_VALUE
           : consumption.format(litresPer100Km).value}
       </Text>
-      <Text size="caption" color="textMuted" align="right">
+      <Text size="caption" color="textMuted">
         {note}
       </Text>
-    </View>
+    </RowFigures>
   );
   return (
     <Row
       leading={<ColorBar color={colors[getEditColor(edit)]} />}
-      trailing={edit ? <EditBadge edit={edit} /> : result}
+      detail={edit ? <EditBadge edit={edit} /> : result}
       onPress={onPress}
     >
       <Text size="caption" color="textMuted">

@@ -20,6 +20,8 @@ import { useFormat } from '../../utils/format';
 import { getLastDays, stepRange } from './dateRanges';
 
 const PRESET_DAY_COUNTS = [7, MAX_HISTORY_DAYS];
+/** The vehicle and the dates share one line between three buttons. */
+const MAX_TITLE_SCALE = 1.3;
 
 interface HistoryControlsProps {
   vehicle: Vehicle | null | undefined;
@@ -75,18 +77,31 @@ export function HistoryControls({
               style={[styles.title, styles.vehicleTitle]}
               onPress={() => setIsPickingVehicle(true)}
             >
-              <Text weight="medium" numberOfLines={1} align="right">
+              <Text
+                weight="medium"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_TITLE_SCALE}
+                align="right"
+              >
                 {vehicle.name}
               </Text>
             </Touchable>
           )}
-          {vehicle && <Text aria-hidden>·</Text>}
+          {vehicle && (
+            <Text aria-hidden maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+              ·
+            </Text>
+          )}
           <Touchable
             aria-label={t('history.range.change', { range: rangeText })}
             style={styles.title}
             onPress={() => onPickingRangeChange(true)}
           >
-            <Text weight="medium" numberOfLines={2}>
+            <Text
+              weight="medium"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+            >
               {rangeText}
             </Text>
           </Touchable>

@@ -139,7 +139,7 @@ export const TimelineRow = memo(function TimelineRow({
       isSelected={isSelected}
       onPress={() => onPress(entry)}
       leading={badge}
-      trailing={
+      detail={
         value && (
           <Text size="label" weight="medium">
             {value}

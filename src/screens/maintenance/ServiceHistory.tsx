@@ -32,13 +32,8 @@ function ServiceRow({
   return (
     <Row
       leading={<ColorBar color={colors[getEditColor(edit)]} />}
-      trailing={
-        edit ? (
-          <EditBadge edit={edit} />
-        ) : (
-          <Icon name="check" color="accentText" />
-        )
-      }
+      detail={edit && <EditBadge edit={edit} />}
+      trailing={!edit && <Icon name="check" color="accentText" />}
       onPress={onPress}
     >
       <Text size="caption" color="textMuted">

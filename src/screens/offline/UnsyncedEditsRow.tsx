@@ -15,7 +15,7 @@ export function UnsyncedEditsRow() {
       icon="arrows-rotate"
       title={t('offline.title')}
       subtitle={t('offline.count', { count: edits.length })}
-      trailing={refused && <EditBadge edit={refused} />}
+      detail={refused && <EditBadge edit={refused} />}
       hasChevron
       onPress={() => navigation.navigate('UnsyncedEdits')}
     />

@@ -2,7 +2,13 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button, Dot, Heading, List } from '../../components';
-import { createStyles, sizes, spacing, useTheme } from '../../theme';
+import {
+  createStyles,
+  sizes,
+  spacing,
+  useTheme,
+  useFontScale,
+} from '../../theme';
 import type { ReportView } from './reportView';
 import {
   fitColumns,
@@ -15,7 +21,6 @@ import { HeaderRow, ROW_FRAME_WIDTH, TableEnd, ValueRow } from './TableRows';
 
 /** The summary is the list's child 0, and the column headings are child 1. */
 const STICKY_INDICES = [1];
-const MAX_FONT_SCALE = 2;
 
 interface TableTitleProps {
   pageIndex: number;
@@ -69,7 +74,8 @@ export function ReportTable<Totals>({
 }: ReportTableProps<Totals>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const windowWidth = useWindowDimensions().width;
+  const fontScale = useFontScale();
   const [width, setWidth] = useState(windowWidth - 2 * spacing.md);
   const [pageTurnCount, setPageTurnCount] = useState(0);
   const [order, setOrder] = useState<SortOrder>({
@@ -78,7 +84,7 @@ export function ReportTable<Totals>({
   });
 
   const pages = paginateColumns(
-    fitColumns(view.columns, view.totals, Math.min(fontScale, MAX_FONT_SCALE)),
+    fitColumns(view.columns, view.totals, fontScale),
     width - ROW_FRAME_WIDTH - NAME_MIN_WIDTH,
   );
   const pageIndex = pageTurnCount % pages.length;
