@@ -193,3 +193,47 @@ test.describe('on a desktop', () => {
     await expectAccessible(page);
   });
 });
+
+test('the Mapbox logo links to Mapbox, clear of the sheet and the buttons', async ({
+  page,
+  owner,
+  vehicle,
+}) => {
+  await postFixes(vehicle, [DEPOT]);
+  await page.setViewportSize(VIEWPORTS.narrow);
+
+  await signIn(page, owner);
+
+  const logo = page.getByRole('link', { name: 'Mapbox', exact: true });
+  await expect(logo).toHaveAttribute('href', 'https://www.mapbox.com/');
+  await expect(logo.getByRole('img')).toHaveJSProperty('naturalWidth', 88);
+  // A trial click fails if another element covers the logo.
+  await logo.click({ trial: true });
+});
+
+test('the sheet appears at its resting position', async ({
+  page,
+  owner,
+  vehicle,
+}) => {
+  await postFixes(vehicle, [DEPOT]);
+  await page.addInitScript(() => {
+    window.visibleSheetTops = new Set();
+    requestAnimationFrame(function recordSheetTop() {
+      const top = document
+        .querySelector('[aria-label="Expand panel"]')
+        ?.getBoundingClientRect().top;
+      if (top < window.innerHeight) {
+        window.visibleSheetTops.add(Math.round(top));
+      }
+      requestAnimationFrame(recordSheetTop);
+    });
+  });
+
+  await signIn(page, owner);
+  await expect(page.getByRole('button', { name: /^Van 1, / })).toBeVisible();
+
+  expect(await page.evaluate(() => [...window.visibleSheetTops])).toHaveLength(
+    1,
+  );
+});

@@ -9,24 +9,32 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 interface SheetBodyProps {
-  /** Receives the distance of the sheet below its expanded position. */
-  offset: SharedValue<number>;
+  /** Receives the distance of the sheet from the top of the screen. */
+  top: SharedValue<number>;
+  /** The value of `top` while the sheet is expanded. */
+  expandedTop: number;
   bottomInset: number;
   children: ReactNode;
 }
 
 /** The sheet is always as tall as when expanded. This keeps `children` in its visible part. */
-export function SheetBody({ offset, bottomInset, children }: SheetBodyProps) {
+export function SheetBody({
+  top,
+  expandedTop,
+  bottomInset,
+  children,
+}: SheetBodyProps) {
   const { left, right } = useSafeAreaInsets();
   const { animatedPosition } = useBottomSheet();
 
   // The sheet's own `animatedPosition` prop misses updates in a browser.
   useAnimatedReaction(
     () => animatedPosition.get(),
-    position => offset.set(position),
+    position => top.set(position),
   );
   const visibleArea = useAnimatedStyle(() => ({
-    paddingBottom: Math.max(animatedPosition.get(), 0) + bottomInset,
+    paddingBottom:
+      Math.max(animatedPosition.get() - expandedTop, 0) + bottomInset,
   }));
 
   return (

@@ -6,7 +6,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, spacing } from '../../../theme';
+import { createStyles, spacing, useFontScale } from '../../../theme';
 import { OfflineBanner } from '../../Banner';
 import { MapPaddingContext } from '../MapPaddingContext';
 import { SheetBody } from './SheetBody';
@@ -19,6 +19,7 @@ import { StatusBarScrim } from './StatusBarScrim';
 import type { MapScreenLayoutProps } from './types';
 
 const SNAP_INDEXES = { collapsed: 0, resting: 1, expanded: 2 };
+const NO_ANIMATION = { duration: 0 };
 const COLLAPSED_HEIGHT = 72;
 const DEFAULT_RESTING_RATIO = 0.38;
 const MAX_RESTING_RATIO = 0.58;
@@ -36,23 +37,29 @@ export function SheetLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
+  const fontScale = useFontScale();
   const sheetRef = useRef<BottomSheet>(null);
-  const [snapIndex, setSnapIndex] = useState(SNAP_INDEXES.resting);
+  // Undefined until the sheet has reached its first position.
+  const [reachedIndex, setReachedIndex] = useState<number>();
+  const snapIndex = reachedIndex ?? SNAP_INDEXES.resting;
   const [controlsHeight, setControlsHeight] = useState(0);
-  const sheetOffset = useSharedValue(windowHeight);
+  const [screenHeight, setScreenHeight] = useState(windowHeight);
+  const sheetTop = useSharedValue(windowHeight);
 
   const bottomInset = isTab ? 0 : insets.bottom;
-  const collapsedHeight = COLLAPSED_HEIGHT + bottomInset;
+  const collapsedHeight = COLLAPSED_HEIGHT * fontScale + bottomInset;
   const restingHeight =
     Math.min(
-      sheetHeight ?? windowHeight * DEFAULT_RESTING_RATIO,
+      (sheetHeight ?? windowHeight * DEFAULT_RESTING_RATIO) * fontScale,
       windowHeight * MAX_RESTING_RATIO,
     ) + bottomInset;
-  const snapPoints = useMemo(
-    () => [collapsedHeight, restingHeight, '100%'],
-    [collapsedHeight, restingHeight],
-  );
   const top = insets.top + controlsHeight;
+  // Not the sheet's `topInset`: a change of that prop makes a resting sheet slide.
+  const expandedHeight = Math.max(screenHeight - top, restingHeight + 1);
+  const snapPoints = useMemo(
+    () => [collapsedHeight, restingHeight, expandedHeight],
+    [collapsedHeight, restingHeight, expandedHeight],
+  );
   const bottom =
     snapIndex === SNAP_INDEXES.collapsed ? collapsedHeight : restingHeight;
   const padding = useMemo(
@@ -69,12 +76,17 @@ export function SheetLayout({
     snapIndex === SNAP_INDEXES.resting ? expandSheet : restSheet;
 
   const buttonAreaStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: top + sheetOffset.get() }],
+    transform: [{ translateY: sheetTop.get() }],
   }));
   const sideInsets = { marginLeft: insets.left, marginRight: insets.right };
 
   return (
-    <View style={styles.screen}>
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.height > 0 && setScreenHeight(layout.height)
+      }
+    >
       <MapPaddingContext value={padding}>{map}</MapPaddingContext>
       <StatusBarScrim height={insets.top} />
       {!isExpanded && (
@@ -98,8 +110,10 @@ export function SheetLayout({
           ref={sheetRef}
           index={SNAP_INDEXES.resting}
           snapPoints={snapPoints}
-          topInset={top}
-          animateOnMount={false}
+          // With animateOnMount={false}, the sheet still slides in from the bottom.
+          animationConfigs={
+            reachedIndex === undefined ? NO_ANIMATION : undefined
+          }
           enableDynamicSizing={false}
           // Lists scroll at every height, so that they can be read beside the map.
           enableContentPanningGesture={false}
@@ -110,9 +124,13 @@ export function SheetLayout({
           accessibilityLabel={null}
           handleComponent={SheetHandle}
           backgroundComponent={SheetBackground}
-          onChange={setSnapIndex}
+          onChange={setReachedIndex}
         >
-          <SheetBody offset={sheetOffset} bottomInset={bottomInset}>
+          <SheetBody
+            top={sheetTop}
+            expandedTop={screenHeight - expandedHeight}
+            bottomInset={bottomInset}
+          >
             {children}
           </SheetBody>
         </BottomSheet>
