@@ -1,21 +1,20 @@
-import { useMemo } from 'react';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Trip } from '../../api/history';
 import {
-  MapLines,
   MapMarker,
   MarkerBody,
   VehicleDisc,
+  ViewportContext,
 } from '../../components/map';
-import { useTheme } from '../../theme';
-import { getRouteWidth } from './getRouteWidth';
 import type { PlaybackStore } from './playbackStore';
 import {
-  getTravelledPath,
+  floorToVisibleStep,
   sampleTrack,
   type PlaybackTrack,
 } from './playbackTrack';
+import { TravelledRoute } from './TravelledRoute';
 
 interface PlaybackOverlayProps {
   trips: Trip[];
@@ -30,36 +29,24 @@ export function PlaybackOverlay({
   playback,
 }: PlaybackOverlayProps) {
   const { t } = useTranslation();
-  const color = useTheme().colors.accentText;
-  const width = getRouteWidth(trips.length);
+  const viewport = use(ViewportContext);
   const offsetMs = useStore(playback, state => state.offsetMs);
-  const sample =
-    offsetMs !== null && track.durationMs > 0
-      ? sampleTrack(track, offsetMs)
-      : null;
-  const tripIndex = sample?.tripIndex;
-  // Finished trips have their own overlay, so that a frame redraws one trip only.
-  const finishedLines = useMemo(
-    () =>
-      trips
-        .slice(0, tripIndex ?? 0)
-        .map(({ route }) => ({ coordinates: route, color, width })),
-    [trips, tripIndex, color, width],
-  );
-
+  if (offsetMs === null || track.durationMs === 0) {
+    return null;
+  }
+  const sample = sampleTrack(track, offsetMs);
+  // A changed line repaints the whole map, and a moved marker does not.
+  const routeOffsetMs = viewport
+    ? floorToVisibleStep(offsetMs, viewport.zoom)
+    : offsetMs;
   return (
-    sample && (
-      <>
-        <MapLines lines={finishedLines} />
-        <MapLines
-          lines={[{ coordinates: getTravelledPath(track, sample), color }]}
-        />
-        <MapMarker coordinate={sample} isRaised>
-          <MarkerBody label={t('history.playback.marker')}>
-            <VehicleDisc state="moving" heading={sample.heading} />
-          </MarkerBody>
-        </MapMarker>
-      </>
-    )
+    <>
+      <TravelledRoute trips={trips} track={track} offsetMs={routeOffsetMs} />
+      <MapMarker coordinate={sample} isRaised>
+        <MarkerBody label={t('history.playback.marker')}>
+          <VehicleDisc state="moving" heading={sample.heading} />
+        </MarkerBody>
+      </MapMarker>
+    </>
   );
 }

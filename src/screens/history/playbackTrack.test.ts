@@ -1,6 +1,7 @@
 import { buildTrip, toTimestamp } from '../../../dev/testing/historyFixtures';
 import {
   buildTrack,
+  floorToVisibleStep,
   getSpeedProfile,
   getTravelledPath,
   sampleTrack,
@@ -80,4 +81,12 @@ test('the speed profile keeps a peak between two samples', () => {
   );
 
   expect(getSpeedProfile(buildTrack([trip]), 3)).toEqual([50, 130, 50]);
+});
+
+test.each([
+  [15, 9_750],
+  [13, 9_000],
+  [12, 6_000],
+])('at zoom %d, the route is drawn to %d ms of 10 s', (zoom, expectedMs) => {
+  expect(floorToVisibleStep(10_000, zoom)).toBe(expectedMs);
 });

@@ -28,6 +28,8 @@ export interface PlaybackTrack {
 const MAX_STATIONARY_SPEED_KMH = 5;
 /** A longer pause is shortened to this, so that playback skips the nights. */
 const MAX_PAUSE_DURATION_MS = 120_000;
+/** At this zoom, a vehicle at 120 km/h needs about this long to leave its marker's radius. */
+const VISIBLE_STEP = { zoom: 15, durationMs: 750 };
 
 export function buildTrack(trips: readonly Trip[]): PlaybackTrack {
   const points: TrackPoint[] = [];
@@ -100,6 +102,12 @@ export function sampleTrack(
     time,
     speedKmh: start.speedKmh + (end.speedKmh - start.speedKmh) * fraction,
   };
+}
+
+/** Rounds `offsetMs` down by less than the marker hides at `zoom`. */
+export function floorToVisibleStep(offsetMs: number, zoom: number): number {
+  const stepMs = VISIBLE_STEP.durationMs * 2 ** (VISIBLE_STEP.zoom - zoom);
+  return Math.floor(offsetMs / stepMs) * stepMs;
 }
 
 /** Returns the sample's own trip from its start up to the sample. */
