@@ -4,6 +4,7 @@ import { logIn, type Credentials } from '../../dev/client/accounts';
 import { stack } from './factories';
 
 const REFRESH_TOKEN_KEY = 'milepost.refreshToken';
+const TARGET_SIZE_RULE = 'target-size';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Opens the app at `path`, relative to /app/, with a new sign-in. */
@@ -22,10 +23,23 @@ export async function signIn(page: Page, credentials: Credentials, path = '') {
   await page.goto(`./${path}`);
 }
 
-export async function findAccessibilityViolations(page: Page) {
+/** WCAG 2.5.8 exempts map markers, which overlap wherever their positions require it. */
+async function findSmallTargets(page: Page) {
   const { violations } = await new AxeBuilder({ page })
-    .withTags(WCAG_TAGS)
+    .withRules(TARGET_SIZE_RULE)
+    .exclude('.maplibregl-marker')
     .analyze();
+  return violations;
+}
+
+export async function findAccessibilityViolations(page: Page) {
+  const results = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
+  const violations = results.violations.filter(
+    ({ id }) => id !== TARGET_SIZE_RULE,
+  );
+  if (violations.length < results.violations.length) {
+    violations.push(...(await findSmallTargets(page)));
+  }
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
   );
