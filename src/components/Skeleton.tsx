@@ -48,6 +48,6 @@ export function Skeleton({ heights = LIST_HEIGHTS }: { heights?: number[] }) {
 
 const useStyles = createStyles(colors => ({
   blocks: { gap: spacing.sm },
-  block: { borderRadius: radius.row, backgroundColor: colors.surface },
+  block: { borderRadius: radius.row, backgroundColor: colors.skeleton },
   spinner: { position: 'absolute', inset: 0 },
 }));

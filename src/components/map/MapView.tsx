@@ -60,9 +60,9 @@ export function MapView({
     ref,
     () => ({
       ...handle,
-      fitCoordinates(...parameters) {
-        hasCameraMovedRef.current = true;
-        handle.fitCoordinates(...parameters);
+      fitCoordinates(coordinates, options) {
+        hasCameraMovedRef.current ||= coordinates.length > 0;
+        handle.fitCoordinates(coordinates, options);
       },
       centerOn(...parameters) {
         hasCameraMovedRef.current = true;

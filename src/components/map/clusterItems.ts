@@ -14,7 +14,7 @@ export const UNCLUSTERED_ZOOM = 18;
 const CROWDED_ITEM_COUNT = 60;
 // In points. The larger radius keeps a phone under Mapbox's advised limit of
 // about 100 marker views.
-const SPARSE_RADIUS = 34;
+const SPARSE_RADIUS = 44;
 const CROWDED_RADIUS = 80;
 
 /** Groups the items within `viewport`, omitting those without a coordinate. */

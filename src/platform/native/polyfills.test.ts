@@ -21,3 +21,12 @@ test('formats a time in an unlisted locale with the device’s clock setting', (
     ),
   ).toBe('18:05');
 });
+
+test('names the month of a date range once', () => {
+  const text = createTimeFormat('en-US', 'UTC').dateRange({
+    from: '2020-01-04',
+    to: '2020-01-10',
+  });
+
+  expect(text.replace(/\s/g, ' ')).toBe('Jan 4 – 10, 2020');
+});

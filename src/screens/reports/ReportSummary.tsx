@@ -75,6 +75,7 @@ export function ReportSummary({
     week: format.date,
     month: format.month,
   }[seriesInterval];
+  const hasTrend = series.length > 1 && series.some(({ value }) => value);
 
   return (
     <View style={[styles.summary, isWide && styles.wideSummary]}>
@@ -84,7 +85,7 @@ export function ReportSummary({
             <HeadlineMetric {...headline} />
             <ChangeBadge headline={headline} range={range} />
           </View>
-          {series.length > 1 && (
+          {hasTrend && (
             <TrendChart
               kind="bar"
               label={t(`reports.chart.${seriesInterval}`, {
@@ -117,6 +118,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.xs,
+    rowGap: spacing.xs,
+    columnGap: spacing.md,
   },
 });

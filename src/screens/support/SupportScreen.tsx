@@ -39,7 +39,7 @@ function TicketRow({ ticket }: { ticket: Ticket }) {
       <ListRow
         title={ticket.subject}
         subtitle={`${title} · ${sentAt}`}
-        trailing={badge}
+        detail={badge}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -74,6 +74,7 @@ export function SupportScreen() {
         <Button
           label={t('support.contact')}
           icon="pen"
+          variant={ticketsQuery.isLoadingError ? 'secondary' : 'primary'}
           disabled={!isOnline}
           onPress={() => navigation.navigate('NewTicket')}
         />

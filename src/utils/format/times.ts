@@ -103,6 +103,18 @@ export function createTimeFormat(
     return (isThisYear(date) ? formatWeekdayDate : formatFullDate)(date);
   }
 
+  function formatDateRange({ from, to }: DateRange): string {
+    if (from === to) {
+      return formatDay(from);
+    }
+    return new Intl.DateTimeFormat(locale, {
+      timeZone: 'UTC',
+      year: isThisYear(from) && isThisYear(to) ? undefined : 'numeric',
+      month: 'short',
+      day: 'numeric',
+    }).formatRange(new Date(from), new Date(to));
+  }
+
   function formatSchedule({ days, start, end }: Schedule): string {
     const names = days.map(day => formatWeekday(getWeekdayDate(day)));
     const isConsecutive =
@@ -130,8 +142,8 @@ export function createTimeFormat(
     monthDay: formatMonthDay,
     /** Today, Yesterday, or Fri, Jan 8 */
     day: formatDay,
-    dateRange: ({ from, to }: DateRange) =>
-      from === to ? formatDay(from) : `${formatDate(from)} – ${formatDate(to)}`,
+    /** Jan 4 – 10, with the years unless both are the current one */
+    dateRange: formatDateRange,
     /** Fri */
     weekday: formatWeekday,
     /** Jan */

@@ -67,7 +67,12 @@ export function EditorToolbar({
           onPress={() => setIsSearchOpen(true)}
         >
           <Icon name="magnifying-glass" size={15} color="textMuted" />
-          <Text color="textMuted" numberOfLines={1} style={styles.searchText}>
+          <Text
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.searchText}
+          >
             {t('geofences.places.search')}
           </Text>
         </Touchable>
@@ -91,14 +96,16 @@ export function EditorToolbar({
             />
           ))}
         </View>
-        <Chip
-          role="button"
-          icon="rotate-left"
-          label={t('geofences.editor.undo')}
-          isFloating={!isWide}
-          disabled={!draft.canUndo}
-          onPress={draft.undoEdit}
-        />
+        <View style={styles.opaqueBase}>
+          <Chip
+            role="button"
+            icon="rotate-left"
+            label={t('geofences.editor.undo')}
+            isFloating={!isWide}
+            disabled={!draft.canUndo}
+            onPress={draft.undoEdit}
+          />
+        </View>
       </View>
       {isSearchOpen && (
         <PlaceSearchSheet
@@ -120,6 +127,11 @@ const useStyles = createStyles(colors => ({
   title: { marginLeft: spacing.xs },
   chips: { flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.xs },
   kinds: { flexDirection: 'row', gap: spacing.xs },
+  // Keeps the map's labels from showing through the disabled chip.
+  opaqueBase: {
+    borderRadius: radius.capsule,
+    backgroundColor: colors.background,
+  },
   search: {
     flex: 1,
     flexDirection: 'row',
