@@ -67,3 +67,22 @@ test('the map’s sheet rests again after another tab hid it', async ({
   await expect(row).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('button', { name: /^Expand/ })).toBeVisible();
 });
+
+test('the map’s sheet stays expanded after a vehicle’s screen hid it', async ({
+  page,
+  owner,
+  vehicle,
+}) => {
+  await signIn(page, owner);
+  await page.getByRole('searchbox').waitFor();
+  await page.getByRole('button', { name: 'Expand panel' }).click();
+  const handle = page.getByRole('button', { name: 'Shrink panel' });
+  const getTop = async () => Math.round((await handle.boundingBox()).y);
+  const expandedTop = await getTop();
+  await page.getByRole('button', { name: vehicle.name }).click();
+  await expect(page.getByRole('heading', { name: vehicle.name })).toBeVisible();
+
+  await page.goBack();
+
+  await expect.poll(getTop).toBe(expandedTop);
+});

@@ -17,9 +17,8 @@ import {
 } from './SheetHandle';
 import { StatusBarScrim } from './StatusBarScrim';
 import type { MapScreenLayoutProps } from './types';
+import { SNAP_INDEXES, useSnapIndex } from './useSnapIndex';
 
-const SNAP_INDEXES = { collapsed: 0, resting: 1, expanded: 2 };
-const NO_ANIMATION = { duration: 0 };
 const COLLAPSED_HEIGHT = 72;
 const DEFAULT_RESTING_RATIO = 0.38;
 const MAX_RESTING_RATIO = 0.58;
@@ -39,12 +38,10 @@ export function SheetLayout({
   const windowHeight = useWindowDimensions().height;
   const fontScale = useFontScale();
   const sheetRef = useRef<BottomSheet>(null);
-  // Undefined until the sheet has reached its first position.
-  const [reachedIndex, setReachedIndex] = useState<number>();
-  const snapIndex = reachedIndex ?? SNAP_INDEXES.resting;
   const [controlsHeight, setControlsHeight] = useState(0);
   const [screenHeight, setScreenHeight] = useState(windowHeight);
   const sheetTop = useSharedValue(windowHeight);
+  const { snapIndex, sheetProps } = useSnapIndex(sheetRef, sheetTop);
 
   const bottomInset = isTab ? 0 : insets.bottom;
   const collapsedHeight = COLLAPSED_HEIGHT * fontScale + bottomInset;
@@ -108,12 +105,7 @@ export function SheetLayout({
       <SheetHandleContext value={{ header, isExpanded, toggleSheet }}>
         <BottomSheet
           ref={sheetRef}
-          index={SNAP_INDEXES.resting}
           snapPoints={snapPoints}
-          // With animateOnMount={false}, the sheet still slides in from the bottom.
-          animationConfigs={
-            reachedIndex === undefined ? NO_ANIMATION : undefined
-          }
           enableDynamicSizing={false}
           // Lists scroll at every height, so that they can be read beside the map.
           enableContentPanningGesture={false}
@@ -124,7 +116,7 @@ export function SheetLayout({
           accessibilityLabel={null}
           handleComponent={SheetHandle}
           backgroundComponent={SheetBackground}
-          onChange={setReachedIndex}
+          {...sheetProps}
         >
           <SheetBody
             top={sheetTop}
