@@ -8,7 +8,7 @@ export default defineConfig({
   testIgnore: [],
   // Captures are independent, and each spends much of its time waiting for rendering.
   fullyParallel: true,
-  workers: 3,
+  workers: 2,
   globalSetup: [
     path.join(__dirname, '../support/buildWebClient.ts'),
     path.join(__dirname, 'support/setUpDemo.ts'),
