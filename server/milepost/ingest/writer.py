@@ -23,7 +23,7 @@ MAX_MESSAGES_PER_COMMIT = 2_000
 COMMIT_TIMEOUT_SECONDS = 10
 # A commit's fixed cost equals that of about 40 fixes, so a busy process commits less often.
 COMMIT_INTERVAL_SECONDS_PER_REQUEST = 0.005
-MAX_COMMIT_INTERVAL_SECONDS = 0.1
+MAX_COMMIT_INTERVAL_SECONDS = 0.05
 
 QueuedRequest = tuple[IngestRequest, Future[IngestOutcome]]
 
