@@ -9,6 +9,7 @@ from math import ceil
 from typing import NamedTuple
 
 from django.db import connection, transaction
+from django.db.models import Count
 
 from milepost.common.geometry import Point
 from milepost.places.cells import CELLS_PER_DEGREE, Feature, list_cell_ids, pack_chunk
@@ -21,6 +22,7 @@ from milepost.places.towns import Town
 # These bound the memory of an import. Each flush of features adds a chunk to their cells.
 MAX_BUFFERED_FEATURES = 100_000
 MAX_BUFFERED_ROWS = 2000
+MAX_CELLS_PER_MERGE = 100
 # A suburb's streets are also found by the name of the largest town within this distance.
 CITY_RADIUS_KM = 20
 
@@ -130,6 +132,22 @@ class RegionWriter:
         self._features.clear()
 
 
+def merge_chunks(region: Region) -> None:
+    """Leave one chunk per cell, so that a lookup reads adjacent pages."""
+    chunks = CellChunk.objects.filter(region=region)
+    split_cells = chunks.values_list("cell_id").annotate(count=Count("id")).filter(count__gt=1)
+    cell_ids = sorted(cell_id for cell_id, _ in split_cells)
+    for start in range(0, len(cell_ids), MAX_CELLS_PER_MERGE):
+        parts = chunks.filter(cell_id__in=cell_ids[start : start + MAX_CELLS_PER_MERGE])
+        merged: dict[int, CellChunk] = {}
+        for part in parts.order_by("id"):
+            chunk = merged.setdefault(part.cell_id, CellChunk(region=region, cell_id=part.cell_id))
+            chunk.segments = b"".join([chunk.segments, part.segments])
+            chunk.labels = b"".join([chunk.labels, part.labels])
+        parts.delete()
+        CellChunk.objects.bulk_create(merged.values())
+
+
 def delete_region(name: str) -> None:
     House.objects.filter(street__region__name=name).delete()
     Region.objects.filter(name=name).delete()
@@ -153,6 +171,7 @@ def import_region(name: str, records: Iterable[Record]) -> ImportSummary:
     writer.flush_rows()
     writer.flush_features()
     update_statistics()
+    merge_chunks(region)
     return ImportSummary(
         street_count=Street.objects.filter(region=region).count(),
         house_count=House.objects.filter(street__region=region).count(),

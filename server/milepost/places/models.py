@@ -21,7 +21,7 @@ class Region(BaseModel):
 
 
 class CellChunk(models.Model):
-    """Packed `cells.Feature` values near one grid cell. A cell can have several chunks."""
+    """Packed `cells.Feature` values near one grid cell. A cell has one chunk per region."""
 
     region = models.ForeignKey(Region, on_delete=models.CASCADE, related_name="+")
     cell_id = models.BigIntegerField(db_index=True)

@@ -4,6 +4,7 @@ from hypothesis import strategies as st
 
 from milepost.common.geometry import Point, compute_distance_km
 from milepost.places.gazetteer import describe_by_town, find_nearest_town, get_towns
+from milepost.places.models import CellChunk
 from milepost.places.reverse import find_street_addresses, get_cell_cache
 from milepost.places.tests.factories import build_house, build_street, import_records
 
@@ -66,6 +67,16 @@ def test_features_of_several_chunks_are_all_found(monkeypatch):
     addresses = find_street_addresses([Point(52.001, 13.0), Point(52.002, 13.0)])
 
     assert addresses == ["Am See 1", "Ring 2"]
+
+
+def test_import_leaves_one_chunk_per_cell(monkeypatch):
+    monkeypatch.setattr("milepost.places.importer.MAX_BUFFERED_FEATURES", 1)
+
+    import_records(
+        build_house("Am See", "1", 52.004, 13.004), build_house("Ring", "2", 52.005, 13.004)
+    )
+
+    assert CellChunk.objects.count() == 1
 
 
 def test_batch_fetches_all_missing_cells_in_one_query(django_assert_num_queries):
