@@ -10,6 +10,10 @@ const { act, configure } = require('@testing-library/react-native');
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// React Native's preset reports a font scale of 2, which selects the large-text layouts.
+const { Dimensions } = require('react-native');
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
+
 // Cache updates arrive outside React's test scope, and cache timers must not keep Jest alive.
 notifyManager.setNotifyFunction(notify => act(notify));
 timeoutManager.setTimeoutProvider({

@@ -77,7 +77,7 @@ interface ListRowProps extends RowProps {
   /** A plain icon in place of `leading`. */
   icon?: IconName;
   iconColor?: ColorName;
-  /** Muted text at the right. */
+  /** Muted text at the right, in place of `detail`. */
   value?: string;
   hasChevron?: boolean;
   isEmphasized?: boolean;
@@ -92,6 +92,7 @@ export function ListRow({
   hasChevron,
   isEmphasized,
   leading,
+  detail,
   trailing,
   ...props
 }: ListRowProps) {
@@ -109,7 +110,7 @@ export function ListRow({
         )
       }
       detail={
-        value && (
+        value ? (
           <Text
             size="label"
             color="textMuted"
@@ -118,6 +119,8 @@ export function ListRow({
           >
             {value}
           </Text>
+        ) : (
+          detail
         )
       }
       trailing={

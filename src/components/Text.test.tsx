@@ -1,12 +1,6 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { render, screen } from '@testing-library/react-native';
+import { setFontScale } from '../../dev/testing/fontScale';
 import { Text } from './Text';
-
-function setFontScale(fontScale: number) {
-  act(() =>
-    Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }),
-  );
-}
 
 test.each([
   [1, 1],

@@ -43,7 +43,7 @@ export const geofences = {
     removeCorner: 'Remove corner {{number}}',
     circleHint: 'Tap the map or search an address to place the circle',
     polygonHint:
-      'Tap the map to add a corner, drag to move it · {{total}} of {{max}}',
+      'Tap the map to add a corner, drag to move it\n{{total}} of {{max}} corners',
     placeCircle: 'Place the circle at the centre of the map',
     placeCorner: 'Add a corner at the centre of the map',
     errors: {

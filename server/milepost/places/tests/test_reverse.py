@@ -60,7 +60,7 @@ def test_street_is_found_across_the_antimeridian():
     assert find_address(-16.8, -179.9995) == "Coast Road"
 
 
-def test_features_of_several_chunks_are_all_found(monkeypatch):
+def test_features_of_several_flushes_are_all_found(monkeypatch):
     monkeypatch.setattr("milepost.places.importer.MAX_BUFFERED_FEATURES", 1)
     import_records(build_house("Am See", "1", 52.001, 13.0), build_house("Ring", "2", 52.002, 13.0))
 

@@ -41,3 +41,15 @@
   color: inherit;
   white-space: nowrap;
 }
+
+/* The logo and the attribution share one line on the narrowest phones. */
+@media (width < 360px) {
+  .map-surface .mapbox-logo img {
+    width: 72px;
+    height: auto;
+  }
+
+  .map-surface .maplibregl-ctrl.maplibregl-ctrl-attrib {
+    font-size: 10px;
+  }
+}
