@@ -1,5 +1,11 @@
 import { expect, signIn, test, VIEWPORTS } from './support';
 
+async function submitSignInForm(page, { email, password }) {
+  await page.getByLabel('E-mail').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.keyboard.press('Enter');
+}
+
 test('a screen has its own URL and page title', async ({
   page,
   owner,
@@ -33,10 +39,8 @@ test('a link opened while signed out opens after signing in', async ({
   vehicle,
 }) => {
   await page.goto(`vehicles/${vehicle.id}`);
-  await page.getByLabel('E-mail').fill(owner.email);
-  await page.getByLabel('Password', { exact: true }).fill(owner.password);
 
-  await page.keyboard.press('Enter');
+  await submitSignInForm(page, owner);
 
   await expect(page.getByRole('heading', { name: vehicle.name })).toBeVisible();
 });
@@ -95,10 +99,8 @@ test.describe('the rail of a wide screen', () => {
     vehicle,
   }) => {
     await page.goto(`vehicles/${vehicle.id}`);
-    await page.getByLabel('E-mail').fill(owner.email);
-    await page.getByLabel('Password', { exact: true }).fill(owner.password);
 
-    await page.keyboard.press('Enter');
+    await submitSignInForm(page, owner);
 
     await expect(
       page.getByRole('tab', { selected: true }),

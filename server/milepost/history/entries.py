@@ -19,7 +19,7 @@ class TripEntry(NamedTuple):
     start_address: str | None
     end_address: str | None
 
-    # A timestamp column is the slowest to load, and the points hold the same values.
+    # The points hold the same values as the timestamp columns, which are therefore not loaded.
     @property
     def start_ts(self) -> datetime:
         return self.start_point.ts
